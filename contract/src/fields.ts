@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+/** PostgreSQL refuses NUL and half a surrogate pair, so neither database ever sees them. */
+export function storableText(text: string): string {
+  return text
+    .replaceAll('\0', '')
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (found) => (found.length === 2 ? found : '\ufffd'));
+}
+
+export const textField = z.string().overwrite(storableText);
+
+export function requiredText(label: string, max: number): z.ZodString {
+  return z
+    .string(`${label} is required`)
+    .overwrite(storableText)
+    .trim()
+    .min(1, `${label} is required`)
+    .max(max, `${label} can have at most ${max} characters`);
+}
+
+export const idField = textField.min(1).max(128);
+export const timeField = z.iso.datetime();
+
+export const emailField = z
+  .string('Email is required')
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.email, `Email can have at most ${LIMITS.email} characters`)
+  .regex(/^[^\s@,;<>\p{C}]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u, 'Enter a valid email address');
+
+/** The primary subtag: `en-US` and `en-GB` are one language. */
+export function baseLanguage(tag: string): string {
+  return tag.toLowerCase().split('-')[0] ?? tag;
+}
+
+export const languageField = z
+  .string()
+  .trim()
+  .max(35)
+  .overwrite((tag) => tag.replaceAll('_', '-').replace(/^[^-]+/, (primary) => primary.toLowerCase()))
+  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{1,8})*$/, 'Use a language tag such as "en" or "pt-BR"');
+
+export const searchField = textField
+  .trim()
+  .max(LIMITS.searchText, `Search for at most ${LIMITS.searchText} characters`);
+
+export const pageQuery = z.object({
+  cursor: textField.max(1000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.pageMax).default(LIMITS.pageDefault),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** A page that is current to event `seq`. */
+export interface SyncedPage<Item> extends Page<Item> {
+  seq: number;
+}
+
+export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export function syncedPageOf<Item>(item: z.ZodType<Item>): z.ZodType<SyncedPage<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable(), seq: z.number() });
+}

@@ -1,0 +1,17 @@
+export const LIMITS = {
+  messageText: 4096,
+  smsText: 1600,
+  imageBytes: 10 * 1024 * 1024,
+  imagePixels: 64_000_000,
+  draftText: 500,
+  draftMessages: 20,
+  draftTimeoutMs: 15_000,
+  name: 100,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 256,
+  tagName: 40,
+  searchText: 200,
+  pageDefault: 30,
+  pageMax: 100,
+} as const;
