@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useColorScheme } from 'react-native';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type Scheme = 'light' | 'dark';
+export type AppearanceChoice = Scheme | 'system';
+
+export const useAppearance = create<{ choice: AppearanceChoice }>()(
+  persist(() => ({ choice: 'system' as AppearanceChoice }), {
+    name: 'device:appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function chooseAppearance(choice: AppearanceChoice): void {
+  useAppearance.setState({ choice });
+}
+
+export function useScheme(): Scheme {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choice = useAppearance((state) => state.choice);
+  return choice === 'system' ? system : choice;
+}

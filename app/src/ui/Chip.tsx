@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radii, space, themedStyles } from '../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onPress: () => void;
+  label?: string;
+  /** Leave it out for a chip that acts; give it for one that toggles. */
+  selected?: boolean;
+  role?: 'checkbox' | 'radio';
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  trailingIcon?: LucideIcon;
+  disabled?: boolean;
+}
+
+export function Chip(props: Props): ReactElement {
+  const { title, label = title, selected, role = 'checkbox', icon, leading, trailingIcon } = props;
+  const styles = useStyles();
+  const ink = selected ? 'accentText' : 'secondText';
+  return (
+    <Tappable
+      label={label}
+      role={selected === undefined ? 'button' : role}
+      aria-checked={selected}
+      onPress={props.onPress}
+      disabled={props.disabled}
+      style={styles.target}
+    >
+      <View style={[styles.face, selected && styles.selected]}>
+        {leading}
+        {icon && <Icon icon={icon} size={15} color={ink} />}
+        <Text variant="preview" weight="600" color={ink} numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={15} color={ink} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { maxWidth: '100%' },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 34,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
+  title: { flexShrink: 1 },
+}));
