@@ -1,6 +1,8 @@
+import brand from './brand.json';
+
 /** Colours by role. Every text colour reaches 4.5:1 on page, card and inset, and each tone's text on its own fill. */
 export const lightPalette = {
-  page: '#f8fafc',
+  page: brand.lightPage,
   card: '#ffffff',
   inset: '#f1f5f9',
   thread: '#f5f9ff',
@@ -20,7 +22,7 @@ export const lightPalette = {
   /** Text and icons on `accent`, `danger`, `bubble` and channel colours. */
   onFill: '#ffffff',
 
-  accent: '#2563eb',
+  accent: brand.blue,
   accentIdle: '#b9dafa',
   accentText: '#2563eb',
   accentSoft: '#eff6ff',
@@ -42,10 +44,10 @@ export type ColorRole = keyof Palette;
 
 export const darkPalette: Palette = {
   ...lightPalette,
-  page: '#0f172a',
+  page: brand.darkPage,
   card: '#1e293b',
   inset: '#334155',
-  thread: '#0f172a',
+  thread: brand.darkPage,
   wash: '#0b1f4a',
   cardBorder: '#334155',
   fieldBorder: '#475569',
