@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { AppState, Platform } from 'react-native';
+import { createCall } from '../api';
+import { systemClock, type Device, type Dial, type Watch } from '../sync';
+import { imageShelf } from './imageShelf';
+
+// Left on, netinfo would probe Google. Whether our own server answers is for the socket to tell.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+type SocketWithHeaders = new (url: string, protocols: null, options: { headers: Record<string, string> }) => WebSocket;
+
+const dial: Dial = (url, token, { onText, onClose }) => {
+  // A browser cannot set a header on the handshake, so it offers the token as a subprotocol.
+  const socket =
+    Platform.OS === 'web'
+      ? new WebSocket(url, ['bearer', token])
+      : new (WebSocket as unknown as SocketWithHeaders)(url, null, { headers: { Authorization: `Bearer ${token}` } });
+  socket.onmessage = ({ data }) => onText(String(data));
+  socket.onclose = ({ code }) => onClose(code);
+  return socket;
+};
+
+const watchNetwork: Watch = (listener) =>
+  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+
+const watchForeground: Watch = (listener) => {
+  listener(AppState.currentState !== 'background');
+  const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+  return () => subscription.remove();
+};
+
+export const device: Device = {
+  storage: AsyncStorage,
+  images: imageShelf,
+  clock: systemClock,
+  newId: randomUUID,
+  createCall,
+  dial,
+  watchNetwork,
+  watchForeground,
+};

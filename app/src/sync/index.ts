@@ -1,0 +1,10 @@
+export { SyncClient, type Account } from './client';
+export { openContact } from './contacts';
+export { changeMessage, mergeContact } from './merge';
+export type { Outgoing } from './outbox';
+export type { OutboxEntry } from './outboxEntry';
+export * from './ports';
+export { ignoreFailure, parseJson } from './records';
+export * from './selectors';
+export type { ConnectionState, SyncState } from './state';
+export { loadOlder, openThread } from './threads';
