@@ -53,7 +53,7 @@ export interface Device {
   storage: KeyValueStorage;
   images: ImageShelf;
   clock: Clock;
-  createCall(serverUrl: string, token: string): Call;
+  createCall(serverUrl: string, token?: string): Call;
   dial: Dial;
   newId(): string;
   watchNetwork: Watch;
