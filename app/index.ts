@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { prepareOfflineStart } from './src/native/offlineStart';
+import { startApp } from './src/startApp';
 
-prepareOfflineStart();
+startApp();
 registerRootComponent(App);

@@ -1,14 +1,14 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import type { Routes } from './routes';
-
-const WEB_BASE = '/app';
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: ['livechatcrm://'],
   config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Inbox: '', Contacts: 'contacts', Settings: 'settings' } },
+      Tabs: { screens: { Inbox: 'inbox', Contacts: 'contacts', Settings: 'settings' } },
       Conversation: 'conversations/:conversationId',
       NewContact: 'contacts/new',
       Contact: 'contacts/:contactId',
@@ -28,6 +28,4 @@ export const linking: LinkingOptions<Routes> = {
       ResetPassword: 'reset',
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(new RegExp(`^${WEB_BASE}\\b`), ''), config),
-  getPathFromState: (state, config) => WEB_BASE + getPathFromState(state, config),
 };

@@ -3,11 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, space, TONES, usePalette, type Tone } from '../theme';
 import type { Action } from './action';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -24,18 +26,20 @@ interface Props {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  onDismiss?: () => void;
   /** Runs edge to edge, as under a header. */
   strip?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ message, tone = 'warning', icon, action, strip, style }: Props): ReactElement {
+export function Notice({ message, tone = 'warning', icon, action, onDismiss, strip, style }: Props): ReactElement {
   const colors = usePalette();
   const { fill, ink } = TONES[tone];
+  const role = tone === 'danger' || tone === 'warning' ? 'alert' : 'status';
   return (
     <View style={[styles.notice, !strip && styles.rounded, { backgroundColor: colors[fill] }, style]}>
       <Icon icon={icon ?? TONE_GLYPHS[tone]} size={16} color={ink} />
-      <Text variant="preview" weight="600" color={ink} role="alert" aria-live="polite" style={styles.message}>
+      <Text variant="preview" weight="600" color={ink} role={role} aria-live="polite" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -44,6 +48,9 @@ export function Notice({ message, tone = 'warning', icon, action, strip, style }
             {action.title}
           </Text>
         </Tappable>
+      )}
+      {onDismiss && (
+        <IconButton icon={X} label="Dismiss notice" color={ink} onPress={onDismiss} style={styles.dismiss} />
       )}
     </View>
   );
@@ -54,5 +61,6 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radii.field },
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  dismiss: { marginEnd: -space.sm },
   link: { textDecorationLine: 'underline' },
 });

@@ -59,7 +59,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         )}
         {trailing}
       </View>
-      {error ? <ErrorText>{error}</ErrorText> : null}
+      <ErrorText>{error}</ErrorText>
       {!error && hint ? (
         <Text variant="hint" color="faintText">
           {hint}
@@ -69,7 +69,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   );
 }
 
-export function ErrorText({ children }: { children: string }): ReactElement {
+export function ErrorText({ children }: { children?: string }): ReactElement | null {
+  if (!children) return null;
   return (
     <Text variant="preview" color="dangerText" role="alert" aria-live="polite">
       {children}

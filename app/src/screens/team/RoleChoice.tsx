@@ -1,0 +1,28 @@
+import { roleSchema, type Role } from '@live-chat-crm/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { SegmentedTabs, Text } from '../../ui';
+
+export const ROLES: Record<Role, { title: string; rights: string }> = {
+  agent: { title: 'Agent', rights: 'Answers chats, and edits contacts and tags.' },
+  admin: { title: 'Admin', rights: 'Also sees every chat, and manages channels, flows and the team.' },
+};
+
+const SEGMENTS = roleSchema.options.map((value) => ({ value, title: ROLES[value].title }));
+
+export function RoleChoice({ value, onChange }: { value: Role; onChange: (role: Role) => void }): ReactElement {
+  return (
+    <View style={styles.choice}>
+      <Text variant="label" color="secondText" aria-hidden>
+        Role
+      </Text>
+      <SegmentedTabs role="radio" label="Role" segments={SEGMENTS} value={value} onChange={onChange} />
+      <Text variant="hint" color="faintText">
+        {ROLES[value].rights}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: space.xs } });
