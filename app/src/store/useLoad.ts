@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { currentClient } from './session';
 import { useSynced } from './useSynced';
 
 export interface Load {
@@ -10,7 +11,7 @@ export interface Load {
 
 /** Runs `load` when it changes, so memoise it; again after a server reset; and, if it failed, on reconnecting. */
 export function useLoad(load: () => Promise<unknown>): Load {
-  const [resets, isLive] = useSynced((state) => [state.resets, state.connection === 'live'] as const);
+  const resets = useSynced((state) => state.resets);
   const [reloads, setReloads] = useState(0);
   const [outcome, setOutcome] = useState<{ load: unknown; round: number; error: unknown }>();
   const round = resets + reloads;
@@ -18,14 +19,24 @@ export function useLoad(load: () => Promise<unknown>): Load {
   const settled = outcome?.load === load && outcome.round === round ? outcome : undefined;
 
   useEffect(() => {
-    let isWanted = true;
-    const settle = (error: unknown): void => void (isWanted && setOutcome({ load, round, error }));
+    const seen = { failure: false, reconnection: false, cleanUp: false };
+    const settle = (error: unknown): void => {
+      seen.failure = error !== null;
+      if (seen.cleanUp) return;
+      if (seen.failure && seen.reconnection) reload();
+      else setOutcome({ load, round, error });
+    };
+    const unsubscribe = currentClient().replica.store.subscribe(({ connection }, before) => {
+      if (connection !== 'live' || before.connection === 'live') return;
+      seen.reconnection = true;
+      if (seen.failure) reload();
+    });
     load().then(() => settle(null), settle);
-    return () => void (isWanted = false);
-  }, [load, round]);
-
-  const retryIfFailed = useEffectEvent(() => settled?.error && reload());
-  useEffect(() => void (isLive && retryIfFailed()), [isLive]);
+    return () => {
+      seen.cleanUp = true;
+      unsubscribe();
+    };
+  }, [load, round, reload]);
 
   return { loading: !settled, error: settled?.error ?? null, reload };
 }
