@@ -35,7 +35,6 @@ export const channelSchema = z.object({
   transport: z.string(),
   disconnected: z.boolean().describe('Its credentials are erased and its status is "error"; its history stays'),
   lastError: z.string().nullable(),
-  sendsImages: z.boolean(),
   settings: settingsSchema.describe('Never the secret ones, and empty for agents'),
   links: z.array(channelLinkSchema),
 });

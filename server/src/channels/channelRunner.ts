@@ -1,0 +1,71 @@
+import { setMaxListeners } from 'node:events';
+import { MINUTE, SECOND } from '../clock';
+import type { ChannelRow } from '../db/tables';
+import type { Services } from '../services';
+import { Worker } from '../worker';
+import { checkChannel } from './channelSetup';
+import { JobRunner } from './inbound/jobRunner';
+import { Sender, type Line } from './outbound/sender';
+import type { Link } from './transport';
+
+const RECHECK_MS = MINUTE;
+/** How long a stop waits for answers to sends that are under way. */
+const STOP_GRACE_MS = 5 * SECOND;
+
+/** All that one channel does in the background. Each has its own, so a slow channel holds up no other. */
+export class ChannelRunner {
+  readonly sender: Sender;
+  readonly jobs: JobRunner;
+  private readonly recovery: Worker;
+  private readonly aborter = new AbortController();
+  private line: Line | null = null;
+  private closing: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly services: Services,
+    channel: ChannelRow,
+  ) {
+    setMaxListeners(0, this.aborter.signal);
+    this.sender = new Sender(services, channel, () => this.line, this.aborter.signal);
+    this.jobs = new JobRunner(services, channel.id, this.aborter.signal);
+    let recheckAt = services.clock.now() + RECHECK_MS;
+    this.recovery = new Worker('channel recovery', services, async () => {
+      if (services.clock.now() < recheckAt) return recheckAt;
+      const { row, link } = services.channels.get(channel.id) ?? {};
+      if (row?.lastError && link?.transport.checkIsProof) await checkChannel(services, link, this.aborter.signal);
+      return (recheckAt = services.clock.now() + RECHECK_MS);
+    });
+    for (const worker of [this.sender, this.jobs, this.recovery]) queueMicrotask(worker.wake);
+  }
+
+  /** Connects with these settings, unless it already has. With null, what is queued fails. */
+  use(link: Link | null): void {
+    if (link === (this.line?.link ?? null)) return;
+    this.disconnect();
+    this.line = link && {
+      link,
+      limits: link.transport.limits(link.type, link.settings),
+      connection: link.transport.connect(link, this.services),
+    };
+    this.sender.wake();
+    this.jobs.wake();
+  }
+
+  async stop(): Promise<void> {
+    const patience = setTimeout(() => this.aborter.abort(), STOP_GRACE_MS);
+    const idle = Promise.all([this.jobs.stop(), this.recovery.stop()]);
+    await this.sender.stop();
+    clearTimeout(patience);
+    this.aborter.abort();
+    this.disconnect();
+    await Promise.all([idle, this.closing]);
+  }
+
+  private disconnect(): void {
+    const connection = this.line?.connection;
+    const closed = (async (): Promise<void> => connection?.close?.())().catch((err: unknown) =>
+      this.services.log.warn({ err }, 'A channel did not close cleanly'),
+    );
+    this.closing = Promise.all([this.closing, closed]).then(() => {});
+  }
+}

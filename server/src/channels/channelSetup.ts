@@ -1,0 +1,111 @@
+import { CHANNEL_NAMES, type BodyOf, type ChannelType, type endpoints } from '@live-chat-crm/contract';
+import { z } from 'zod';
+import { SECOND } from '../clock';
+import type { ChannelRow } from '../db/tables';
+import type { Tx } from '../db/tx';
+import { ApiError, invalid, parseInput } from '../http/apiError';
+import type { Services } from '../services';
+import { changeChannel, insertChannel, reportHealth } from './channelRecords';
+import { toProviderError, withDeadline } from './faults';
+import type { Link, Transport } from './transport';
+
+const CHECK_TIMEOUT_MS = 10 * SECOND;
+
+function requireTransport({ channels }: Services, name: string, type: ChannelType): Transport {
+  const usable = channels.transports.filter((transport) => transport.types.includes(type));
+  const transport = usable.find((candidate) => candidate.name === name);
+  if (!transport)
+    throw invalid(
+      'transport',
+      `${CHANNEL_NAMES[type]} connects through ${usable.map((other) => other.name).join(' or ')}`,
+    );
+  return transport;
+}
+
+/** Errors are named `settings.<key>`. A null or blank setting is one that is not set. */
+function parseSettings(transport: Transport, given: Record<string, unknown>): unknown {
+  const settings = Object.fromEntries(Object.entries(given).filter(([, value]) => value !== null && value !== ''));
+  return parseInput(z.object({ settings: transport.settings }), { settings }).settings;
+}
+
+/** Two channels on one account would each store every message. */
+async function requireOwnAccount({ channels }: Services, tx: Tx, row: ChannelRow): Promise<void> {
+  const accountOf = (channel: ChannelRow): string | undefined => {
+    const { link } = channels.open(channel);
+    return link?.transport.account?.(link.settings);
+  };
+  const account = accountOf(row);
+  if (account === undefined) return;
+  const others = await tx.db
+    .selectFrom('channels')
+    .selectAll()
+    .where('workspaceId', '=', tx.workspaceId)
+    .where('transport', '=', row.transport)
+    .where('type', '=', row.type)
+    .where('id', '!=', row.id)
+    .execute();
+  const twin = others.find((other) => accountOf(other) === account);
+  if (twin) throw new ApiError('conflict', `This account is already connected, as "${twin.label}"`);
+}
+
+export async function createChannel(
+  services: Services,
+  tx: Tx,
+  body: BodyOf<typeof endpoints.createChannel>,
+): Promise<ChannelRow> {
+  const settings = parseSettings(requireTransport(services, body.transport, body.type), body.settings);
+  const row = await insertChannel(services, tx, { ...body, settings });
+  await requireOwnAccount(services, tx, row);
+  return row;
+}
+
+export async function editChannel(
+  services: Services,
+  tx: Tx,
+  before: ChannelRow,
+  body: BodyOf<typeof endpoints.updateChannel>,
+): Promise<ChannelRow> {
+  const label = body.label ?? before.label;
+  if (!body.settings) return changeChannel(tx, before, { label });
+
+  const transport = requireTransport(services, before.transport, before.type);
+  const stored = services.channels.open(before).link?.settings as Record<string, unknown> | undefined;
+  const settings = parseSettings(transport, { ...stored, ...body.settings });
+  if (stored && transport.account?.(stored) !== transport.account?.(settings)) {
+    throw invalid(
+      'settings',
+      "These settings are for another account, which does not know this channel's customers. Connect it as a new channel",
+    );
+  }
+  const row = await changeChannel(tx, before, {
+    label,
+    sealedSettings: services.keyring.seal(JSON.stringify(settings)),
+    lastError: null,
+  });
+  await requireOwnAccount(services, tx, row);
+
+  const { replyWindowMs } = transport.limits(row.type, settings);
+  if (replyWindowMs !== null) {
+    const moved = await tx.db
+      .updateTable('conversations')
+      .set({ replyWindowMs })
+      .where('channelId', '=', row.id)
+      .where('replyWindowMs', '!=', replyWindowMs)
+      .executeTakeFirst();
+    if (moved.numUpdatedRows > 0n) tx.emit('reset', tx.workspaceId);
+  }
+  return row;
+}
+
+/** Asks the provider whether the settings work, and stores the answer as the channel's status. */
+export async function checkChannel(services: Services, link: Link, stopping?: AbortSignal): Promise<void> {
+  const problem = await withDeadline(
+    async (signal) => link.transport.check?.(link, services, signal),
+    CHECK_TIMEOUT_MS,
+    stopping,
+  ).then(
+    () => null,
+    (error: unknown) => toProviderError(error).message,
+  );
+  if (!stopping?.aborted) await reportHealth(services, link, problem);
+}

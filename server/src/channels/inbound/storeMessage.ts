@@ -1,0 +1,56 @@
+import type { Attachment } from '@live-chat-crm/contract';
+import type { MessageRow } from '../../db/tables';
+import type { Tx } from '../../db/tx';
+import { findByProviderId, receiveEcho, receiveMessage } from '../../inbox/receiving';
+import type { Upload } from '../../media/mediaStore';
+import type { Services } from '../../services';
+import type { Link } from '../transport';
+import { addJob } from './jobs';
+import type { MessageUpdate, RemoteMedia } from './updates';
+
+const PLACEHOLDER_TEXT = '[A message of a kind that cannot be shown]';
+
+/** A provider's message with several files is stored as several, of which the first has the provider's own id. */
+function pieceId(providerId: string, index: number): string {
+  return index === 0 ? providerId : `${providerId}#${index}`;
+}
+
+export async function findPieces(tx: Tx, channelId: string, providerId: string): Promise<MessageRow[]> {
+  const pieces: MessageRow[] = [];
+  for (;;) {
+    const piece = await findByProviderId(tx, channelId, pieceId(providerId, pieces.length));
+    if (!piece) return pieces;
+    pieces.push(piece);
+  }
+}
+
+function toAttachment(media: RemoteMedia | Upload): Attachment {
+  return 'attachment' in media
+    ? media.attachment
+    : {
+        kind: media.kind,
+        state: 'loading',
+        name: media.name?.slice(0, 200).toWellFormed(),
+        mime: media.mime?.slice(0, 100),
+      };
+}
+
+/** Stores a message that is not a repeat, and queues the fetching of its files and its sender's name. */
+export async function storeMessage(services: Services, tx: Tx, link: Link, update: MessageUpdate): Promise<void> {
+  const receive = update.echo ? receiveEcho : receiveMessage;
+  const files = update.media?.length ? update.media : [undefined];
+  for (const [index, media] of files.entries()) {
+    const text = index === 0 ? update.text : '';
+    const { message, conversation, isNewConversation } = await receive(services, tx, link, {
+      providerId: update.providerId && pieceId(update.providerId, index),
+      customer: update.customer,
+      text: media || text.trim() ? text : PLACEHOLDER_TEXT,
+      sentAt: update.sentAt,
+      attachment: media && toAttachment(media),
+    });
+    if (media && 'attachment' in media) await services.media.release(tx, media.id);
+    else if (media) await addJob(tx, link.id, { type: 'media', messageId: message.id, media });
+    if (isNewConversation && !update.customer.name && link.transport.fetchProfile)
+      await addJob(tx, link.id, { type: 'profile', conversationId: conversation.id });
+  }
+}

@@ -1,0 +1,50 @@
+import type { AttachmentKind } from '@live-chat-crm/contract';
+import type { Sender } from '../../contacts/senderContact';
+import type { Upload } from '../../media/mediaStore';
+
+/** A file at the provider. `ref` is whatever the transport's `fetchMedia` needs. */
+export interface RemoteMedia {
+  kind: AttachmentKind;
+  ref: string;
+  mime?: string;
+  name?: string;
+}
+
+/** Which of our own sends an update is about: by the provider's id, by our `OutboundPart.ref`, or both. */
+export interface PartPointer {
+  providerId?: string | null;
+  ref?: string;
+}
+
+export interface MessageUpdate {
+  type: 'message';
+  /** Unique within the channel. Null where the provider gives none: it is then never taken for a repeat. */
+  providerId: string | null;
+  customer: Sender;
+  /** May be empty: media then gets a label, and anything else a placeholder. */
+  text: string;
+  /** The provider's time, in milliseconds. */
+  sentAt?: number;
+  /** Each after the first becomes a message of its own. */
+  media?: (RemoteMedia | Upload)[];
+  /** Sent by the business: by us, or by a person in the provider's own app. */
+  echo?: Pick<PartPointer, 'ref'>;
+}
+
+export type ReceiptUpdate = PartPointer & { type: 'receipt'; status: 'sent' | 'delivered' | 'failed'; reason?: string };
+
+export type Amendment = { providerId: string } & (
+  | { type: 'edit'; text: string; /** Any number that rises with each edit. */ editedAt: number }
+  | { type: 'unsend' }
+  | { type: 'reaction'; emoji: string | null }
+);
+
+/** The one shape that every transport turns its provider's payloads into. */
+export type InboundUpdate =
+  | MessageUpdate
+  | ReceiptUpdate
+  | Amendment
+  /** Everything sent to the customer up to `time` has been delivered. */
+  | { type: 'watermark'; customerIds: string[]; time: number }
+  /** A known customer has new ids, a new address or a new profile. Their old id is among `customer.ids`. */
+  | { type: 'identity'; customer: Sender };

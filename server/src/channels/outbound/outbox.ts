@@ -1,0 +1,172 @@
+import { HOUR } from '../../clock';
+import type { ConversationRow, Db, MessagePartRow, MessageRow } from '../../db/tables';
+import type { Tx } from '../../db/tx';
+import { readConversation } from '../../inbox/conversations';
+import { changeMessage, findMessage } from '../../inbox/messages';
+import { findSendBar, SEND_BARS } from '../../inbox/sending';
+import type { Services } from '../../services';
+import { asReason, backoffMs } from '../faults';
+import type { ProviderError } from '../transport';
+
+export const UNCONFIRMED_NOTICE = 'Delivery unconfirmed';
+const RETRY_FOR_MS = HOUR;
+const OUT_OF_OUTBOX = { nextAttemptAt: null, claimedAt: null } as const;
+
+export type DueMessage = MessageRow & Pick<ConversationRow, 'address'>;
+
+/** Messages that are due and first in their conversation's queue, the longest waiting first. */
+export function findDueMessages(
+  db: Db,
+  channelId: string,
+  direction: 'out' | 'bot',
+  now: number,
+  limit: number,
+): Promise<DueMessage[]> {
+  return db
+    .selectFrom('messages')
+    .selectAll()
+    .select((row) =>
+      row
+        .selectFrom('conversations')
+        .select('address')
+        .whereRef('conversations.id', '=', 'messages.conversationId')
+        .$asScalar()
+        .$notNull()
+        .as('address'),
+    )
+    .where('channelId', '=', channelId)
+    .where('direction', '=', direction)
+    .where('nextAttemptAt', '<=', now)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('messages as earlier')
+            .select('earlier.position')
+            .whereRef('earlier.conversationId', '=', 'messages.conversationId')
+            .whereRef('earlier.position', '<', 'messages.position')
+            .where('earlier.nextAttemptAt', 'is not', null),
+        ),
+      ),
+    )
+    .orderBy('nextAttemptAt')
+    .orderBy('position')
+    .limit(limit)
+    .execute();
+}
+
+export async function findNextAttempt(db: Db, channelId: string, now: number): Promise<number | null> {
+  const next = await db
+    .selectFrom('messages')
+    .select((row) => row.fn.min('nextAttemptAt').as('at'))
+    .where('channelId', '=', channelId)
+    .where('direction', 'in', ['out', 'bot'])
+    .where('nextAttemptAt', '>', now)
+    .executeTakeFirst();
+  return next?.at ?? null;
+}
+
+export function readParts(db: Db, messageId: string): Promise<MessagePartRow[]> {
+  return db.selectFrom('messageParts').selectAll().where('messageId', '=', messageId).execute();
+}
+
+export async function failMessage(tx: Tx, message: MessageRow, reason: string): Promise<void> {
+  await changeMessage(tx, message, { ...OUT_OF_OUTBOX, status: 'failed', failureReason: asReason(reason) });
+  tx.signal('outbox', message.channelId);
+}
+
+/** Sets a message's status from its parts, once the provider has them all. */
+export async function settleMessage(tx: Tx, message: MessageRow): Promise<void> {
+  const parts = await readParts(tx.db, message.id);
+  if (parts.length < (message.partCount ?? 1) || parts.some((part) => part.status === 'failed')) return;
+  const status = parts.every((part) => part.status === 'delivered') ? 'delivered' : 'sent';
+  if (status === message.status) return;
+  await changeMessage(tx, message, { ...OUT_OF_OUTBOX, status, failureReason: null });
+  if (message.status === 'sending') tx.signal('outbox', message.channelId);
+}
+
+async function isWithdrawn(
+  { hooks }: Services,
+  tx: Tx,
+  message: MessageRow,
+  conversation: ConversationRow,
+): Promise<boolean> {
+  if (message.direction !== 'bot') return false;
+  for (const hook of hooks) if (await hook.withdrawIfHeld?.(tx, message, conversation)) return true;
+  return false;
+}
+
+/**
+ * Marks a part as leaving, if it still may. The mark is on disk before the provider is called, so one that is
+ * found here is from a send whose outcome was never stored.
+ */
+export async function claimPart(
+  services: Services,
+  tx: Tx,
+  messageId: string,
+  part: { index: number; count: number },
+  idempotent: boolean,
+): Promise<ConversationRow | null> {
+  const message = await findMessage(tx.db, messageId);
+  if (message?.status !== 'sending') return null;
+  if ((await readParts(tx.db, messageId)).some(({ partIndex }) => partIndex === part.index)) return null;
+  const conversation = await readConversation(tx.db, message.conversationId);
+  if (await isWithdrawn(services, tx, idempotent ? { ...message, claimedAt: null } : message, conversation))
+    return null;
+
+  const bar = findSendBar(conversation, message.direction === 'bot' ? 'bot' : 'person', tx.now);
+  const reason = message.claimedAt !== null && !idempotent ? UNCONFIRMED_NOTICE : bar && SEND_BARS[bar];
+  if (reason) {
+    await failMessage(tx, message, reason);
+    return null;
+  }
+  await tx.db
+    .updateTable('messages')
+    .set({ claimedAt: tx.now, partCount: part.count })
+    .where('id', '=', messageId)
+    .execute();
+  return conversation;
+}
+
+/** Records that the provider has a part. A receipt or an echo may have done so first. */
+export async function recordPart(
+  tx: Tx,
+  message: MessageRow,
+  partIndex: number,
+  providerId: string | null,
+): Promise<void> {
+  await tx.db
+    .insertInto('messageParts')
+    .values({
+      messageId: message.id,
+      partIndex,
+      channelId: message.channelId,
+      providerId,
+      status: 'sent',
+      sentAt: tx.now,
+    })
+    .onConflict((conflict) =>
+      providerId === null
+        ? conflict.doNothing()
+        : conflict.columns(['messageId', 'partIndex']).doUpdateSet({ providerId }),
+    )
+    .execute();
+}
+
+export async function recordFailure(
+  services: Services,
+  tx: Tx,
+  message: MessageRow,
+  fault: ProviderError,
+  idempotent: boolean,
+): Promise<void> {
+  if (fault.kind === 'unknown' && !idempotent) return failMessage(tx, message, UNCONFIRMED_NOTICE);
+  const isOverdue = tx.now - (message.queuedAt ?? 0) >= RETRY_FOR_MS;
+  if (fault.kind === 'permanent' || fault.kind === 'credentials' || isOverdue)
+    return failMessage(tx, message, fault.message);
+
+  const wait = Math.min(Math.max(backoffMs(message.attempts), fault.retryAfterMs), RETRY_FOR_MS);
+  const retry = { claimedAt: null, attempts: message.attempts + 1, nextAttemptAt: tx.now + Math.ceil(wait) };
+  await tx.db.updateTable('messages').set(retry).where('id', '=', message.id).execute();
+  // A pause that began while it was with the provider could not withdraw it then.
+  await isWithdrawn(services, tx, { ...message, ...retry }, await readConversation(tx.db, message.conversationId));
+}

@@ -1,0 +1,23 @@
+import type { Command } from 'commander';
+import { linkUrl } from '../auth/oneTimeCodes';
+import { readConfig } from '../config';
+import { startServer } from '../server';
+
+/** Finishes what is under way at the first signal; a second one ends the process at once. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop().then(() => process.exit(0)));
+}
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('run the server')
+    .action(async () => {
+      const server = await startServer(readConfig(process.env));
+      stopOnSignal(server.stop);
+      const url = server.services.publicUrl();
+      console.log(`Live Chat CRM is running at ${url}/app/`);
+      if (server.setupCode)
+        console.log(`Create your workspace with this one-time link:\n\n  ${linkUrl(url, 'setup', server.setupCode)}\n`);
+    });
+}

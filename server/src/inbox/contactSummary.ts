@@ -1,0 +1,41 @@
+import { foldForSearch } from '@live-chat-crm/contract';
+import { sql } from 'kysely';
+import type { ContactRow, ConversationRow, Db } from '../db/tables';
+import type { Tx } from '../db/tx';
+
+type ContactSummary = Pick<ConversationRow, 'contactName' | 'contactPhone' | 'tagIds' | 'searchText'>;
+
+/** How the `tagIds` column holds one id. */
+function tagEntry(tagId: string): string {
+  return `${tagId} `;
+}
+
+export function readTagIds(column: string): string[] {
+  return column.split(' ').slice(0, -1);
+}
+
+/** What a conversation keeps of its contact, for its row in the inbox and for search. */
+export async function summarizeContact(db: Db, contact: ContactRow): Promise<ContactSummary> {
+  const tags = await db
+    .selectFrom('contactTags')
+    .select('tagId')
+    .where('contactId', '=', contact.id)
+    .orderBy('tagId')
+    .execute();
+  return {
+    contactName: contact.name,
+    contactPhone: contact.phone,
+    tagIds: tags.map(({ tagId }) => tagEntry(tagId)).join(''),
+    // A folded query holds no line break, so no match spans the two.
+    searchText: `${foldForSearch(contact.name)}\n${contact.phone ?? ''}`,
+  };
+}
+
+/** Call while the contacts still have the tag. No event goes out for each conversation: phones apply the tag's own. */
+export async function dropTagFromConversations({ db }: Tx, tagId: string): Promise<void> {
+  await db
+    .updateTable('conversations')
+    .set({ tagIds: sql`replace("tagIds", ${tagEntry(tagId)}, '')` })
+    .where('contactId', 'in', db.selectFrom('contactTags').select('contactId').where('tagId', '=', tagId))
+    .execute();
+}

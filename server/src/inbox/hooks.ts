@@ -1,0 +1,23 @@
+import type { ConversationRow, MessageRow } from '../db/tables';
+import type { Tx } from '../db/tx';
+
+export interface Arrival {
+  conversation: ConversationRow;
+  message: MessageRow;
+  isNewConversation: boolean;
+  isNewContact: boolean;
+}
+
+/** How other subjects take part in the inbox's transactions, without the inbox knowing them. */
+export interface InboxHooks {
+  workspaceCreated?(tx: Tx): Promise<void>;
+  /** Runs for every inbound message, so keep it cheap. */
+  messageArrived?(tx: Tx, arrival: Arrival): Promise<void> | void;
+  /** An agent opened a conversation in which the customer has not written yet. */
+  conversationStarted?(tx: Tx, conversation: ConversationRow): Promise<void>;
+  /** A pause began or was pushed forward. */
+  automationPaused?(tx: Tx, conversation: ConversationRow): Promise<void>;
+  automationResumed?(tx: Tx, conversation: ConversationRow): Promise<void>;
+  /** Asked before each attempt at a bot message of which no part has left. True if the hook withdrew it. */
+  withdrawIfHeld?(tx: Tx, message: MessageRow, conversation: ConversationRow): Promise<boolean>;
+}

@@ -1,0 +1,179 @@
+import type { Attachment, AttachmentKind, Message, Note } from '@live-chat-crm/contract';
+import { isoTime } from '../clock';
+import { newId } from '../db/ids';
+import type { ConversationRow, Db, MessageRow } from '../db/tables';
+import type { Tx } from '../db/tx';
+import type { MediaStore, ReadyAttachment } from '../media/mediaStore';
+import { changeConversation, readConversation, saveConversation } from './conversations';
+
+const PREVIEW_CHARACTERS = 140;
+export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = {
+  image: 'Photo',
+  video: 'Video',
+  audio: 'Audio',
+  file: 'File',
+};
+
+export type MessageDraft = Pick<MessageRow, 'direction' | 'text' | 'status'> & Partial<MessageRow>;
+
+/** The detail of every message event. */
+export interface MessageEventDetail {
+  conversationId: string;
+}
+
+export function attachmentColumns(
+  attachment: Attachment | null | undefined,
+): Pick<MessageRow, 'attachment' | 'mediaHash'> {
+  return { attachment: attachment ? JSON.stringify(attachment) : null, mediaHash: attachment?.hash ?? null };
+}
+
+export function attachmentOf(row: Pick<MessageRow, 'attachment'>): Attachment | null {
+  return row.attachment ? (JSON.parse(row.attachment) as Attachment) : null;
+}
+
+export function storedFileOf(row: MessageRow): ReadyAttachment | null {
+  return row.mediaHash ? (attachmentOf(row) as ReadyAttachment) : null;
+}
+
+export function toMessage(media: MediaStore, row: MessageRow): Message {
+  const file = storedFileOf(row);
+  return {
+    id: row.id,
+    conversationId: row.conversationId,
+    direction: row.direction,
+    senderUserId: row.senderUserId,
+    senderName: row.senderName,
+    text: row.text,
+    attachmentUrl: file && media.url(file),
+    attachment: file ?? attachmentOf(row),
+    status: row.status,
+    failureReason: row.failureReason,
+    createdAt: isoTime(row.createdAt),
+    translations: row.translations ? (JSON.parse(row.translations) as Record<string, string>) : {},
+    sourceLang: row.sourceLang,
+    note: row.note ? (JSON.parse(row.note) as Note) : null,
+    reaction: row.reaction,
+    edited: row.editedAt !== null,
+    unsent: row.unsent === 1,
+    position: row.position,
+    revision: row.revision,
+  };
+}
+
+export function previewOf(row: MessageRow): string {
+  const attachment = attachmentOf(row);
+  const text = row.text
+    .trim()
+    .slice(0, 2 * PREVIEW_CHARACTERS)
+    .replace(/\s+/g, ' ');
+  return (
+    [...text].slice(0, PREVIEW_CHARACTERS).join('').toWellFormed() ||
+    (attachment ? ATTACHMENT_LABELS[attachment.kind] : '')
+  );
+}
+
+export function findMessage(db: Db, id: string): Promise<MessageRow | undefined> {
+  return db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+function emitMessageEvent(
+  tx: Tx,
+  type: `message.${'created' | 'updated' | 'removed'}`,
+  id: string,
+  conversationId: string,
+): number {
+  return tx.emit(type, id, { conversationId } satisfies MessageEventDetail);
+}
+
+const BLANK_MESSAGE = {
+  senderUserId: null,
+  senderName: null,
+  attachment: null,
+  mediaHash: null,
+  failureReason: null,
+  translations: null,
+  sourceLang: null,
+  note: null,
+  reaction: null,
+  editedAt: null,
+  unsent: 0,
+  providerId: null,
+  queuedAt: null,
+  nextAttemptAt: null,
+  attempts: 0,
+  claimedAt: null,
+  partCount: null,
+  subscriptionId: null,
+  stepId: null,
+} as const;
+
+/** Puts a message at the end of its thread, and leaves the conversation's row alone. */
+export async function insertMessage(tx: Tx, conversation: ConversationRow, draft: MessageDraft): Promise<MessageRow> {
+  const id = draft.id ?? newId();
+  const seq = emitMessageEvent(tx, 'message.created', id, conversation.id);
+  const row: MessageRow = {
+    ...BLANK_MESSAGE,
+    createdAt: tx.now,
+    ...draft,
+    id,
+    conversationId: conversation.id,
+    channelId: conversation.channelId,
+    position: seq,
+    revision: seq,
+  };
+  await tx.db.insertInto('messages').values(row).execute();
+  return row;
+}
+
+/** Stores a message to or from the customer, and moves its conversation to the top of the inbox. */
+export async function appendMessage(
+  tx: Tx,
+  before: ConversationRow,
+  draft: MessageDraft,
+  changes: Partial<ConversationRow> = {},
+): Promise<{ message: MessageRow; conversation: ConversationRow }> {
+  const message = await insertMessage(tx, before, draft);
+  const activity = {
+    ...changes,
+    lastMessageAt: tx.now,
+    lastPreview: previewOf(message),
+    activitySeq: message.position,
+  };
+  return { message, conversation: await saveConversation(tx, before, activity, message.position) };
+}
+
+export async function changeMessage(tx: Tx, before: MessageRow, changes: Partial<MessageRow>): Promise<MessageRow> {
+  const revision = emitMessageEvent(tx, 'message.updated', before.id, before.conversationId);
+  await tx.db
+    .updateTable('messages')
+    .set({ ...changes, revision })
+    .where('id', '=', before.id)
+    .execute();
+  return { ...before, ...changes, revision };
+}
+
+/** Call after a message's text changes or goes. */
+export async function refreshPreview(tx: Tx, conversationId: string): Promise<void> {
+  const conversation = await readConversation(tx.db, conversationId);
+  const latest = await tx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .where('direction', '!=', 'system')
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const lastPreview = latest ? previewOf(latest) : '';
+  if (lastPreview !== conversation.lastPreview) await changeConversation(tx, conversation, { lastPreview });
+}
+
+/** Takes back a queued message. False, and nothing changes, if any of it has left or is leaving. */
+export async function withdrawMessage(tx: Tx, message: MessageRow): Promise<boolean> {
+  if (message.status !== 'sending' || message.claimedAt !== null) return false;
+  if (await tx.db.selectFrom('messageParts').select('partIndex').where('messageId', '=', message.id).executeTakeFirst())
+    return false;
+  await tx.db.deleteFrom('messages').where('id', '=', message.id).execute();
+  emitMessageEvent(tx, 'message.removed', message.id, message.conversationId);
+  await refreshPreview(tx, message.conversationId);
+  return true;
+}

@@ -1,0 +1,137 @@
+import { endpoints } from '@live-chat-crm/contract';
+import { issueLink } from '../auth/oneTimeCodes';
+import type { Caller } from '../auth/sessions';
+import { readCursor, textCursor, toPage } from '../db/paging';
+import { flag, type Flag, type UserRow } from '../db/tables';
+import type { Tx } from '../db/tx';
+import type { Router } from '../http/router';
+import { storeAvatar } from '../media/images';
+import type { Feature, Services } from '../services';
+import { changeMember, emailTaken, findMemberByEmail, requireMember, toOwnUser, toUser } from './members';
+import { changeRole, removeMember } from './membership';
+import { teamFrames } from './teamFrames';
+import { readWorkspace, toWorkspace } from './workspaces';
+
+function optionalFlag(value: boolean | undefined): Flag | undefined {
+  return value === undefined ? undefined : flag(value);
+}
+
+function withMember<Result>(
+  { database }: Services,
+  caller: Caller,
+  id: string,
+  work: (tx: Tx, member: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return database.write(caller.workspaceId, async (tx) => work(tx, await requireMember(tx.db, tx.workspaceId, id)));
+}
+
+function profileRoutes(router: Router, services: Services): void {
+  const { database, media } = services;
+
+  router.handle(endpoints.getMe, async ({ caller }) =>
+    toOwnUser(database.read, media, await requireMember(database.read, caller.workspaceId, caller.id)),
+  );
+
+  router.handle(endpoints.updateMe, async ({ caller, body: { avatarId, pushEnabled, ...fields } }) => {
+    const avatarHash = avatarId && (await storeAvatar(services, caller, avatarId));
+    return withMember(services, caller, caller.id, async (tx, me) => {
+      const changed = await changeMember(tx, me, { ...fields, avatarHash, pushEnabled: optionalFlag(pushEnabled) });
+      if (me.avatarHash) await media.eraseIfUnused(tx, me.avatarHash);
+      return toOwnUser(tx.db, media, changed);
+    });
+  });
+
+  router.handle(endpoints.registerPushToken, ({ caller, body }) =>
+    withMember(services, caller, caller.id, async (tx, me) => {
+      await tx.db
+        .updateTable('sessions')
+        .set({ pushToken: body.token })
+        .where('tokenHash', '=', caller.tokenHash)
+        .execute();
+      return toOwnUser(tx.db, media, me);
+    }),
+  );
+}
+
+function workspaceRoutes(router: Router, { database }: Services): void {
+  router.handle(endpoints.getWorkspace, async ({ caller }) =>
+    toWorkspace(await readWorkspace(database.read, caller.workspaceId)),
+  );
+
+  router.handle(endpoints.updateWorkspace, ({ caller, body }) =>
+    database.write(caller.workspaceId, async (tx) => {
+      const before = await readWorkspace(tx.db, tx.workspaceId);
+      const after = await tx.db
+        .updateTable('workspaces')
+        .set({
+          name: before.name,
+          ...body,
+          agentsSeeAll: optionalFlag(body.agentsSeeAll),
+          flowsSuspended: optionalFlag(body.flowsSuspended),
+        })
+        .where('id', '=', tx.workspaceId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      tx.emit('workspace.updated', after.id);
+      if (after.agentsSeeAll !== before.agentsSeeAll) tx.emit('reset', after.id);
+      if (after.flowsSuspended !== before.flowsSuspended) tx.signal('flowSteps', after.id);
+      return toWorkspace(after);
+    }),
+  );
+}
+
+function memberRoutes(router: Router, services: Services): void {
+  const { database, media, publicUrl } = services;
+
+  router.handle(endpoints.listUsers, async ({ caller, query }) => {
+    const rows = await database.read
+      .selectFrom('users')
+      .selectAll()
+      .where('workspaceId', '=', caller.workspaceId)
+      .where('removedAt', 'is', null)
+      .where('id', '>', readCursor(query.cursor, textCursor) ?? '')
+      .orderBy('id')
+      .limit(query.limit + 1)
+      .execute();
+    return toPage(
+      rows,
+      query.limit,
+      (row) => row.id,
+      (row) => toUser(media, row),
+    );
+  });
+
+  router.handle(endpoints.createInvite, ({ caller, body }) =>
+    database.write(caller.workspaceId, async (tx) => {
+      if (await findMemberByEmail(tx.db, body.email)) throw emailTaken();
+      return issueLink(tx, publicUrl(), { purpose: 'invite', ...body, issuedBy: caller.id });
+    }),
+  );
+
+  router.handle(endpoints.createResetLink, ({ caller, params }) =>
+    withMember(services, caller, params.id, (tx, { email }) =>
+      issueLink(tx, publicUrl(), { purpose: 'reset', email, issuedBy: caller.id }),
+    ),
+  );
+
+  router.handle(endpoints.changeRole, ({ caller, params, body }) =>
+    withMember(services, caller, params.id, async (tx, member) =>
+      toUser(media, await changeRole(tx, member, body.role)),
+    ),
+  );
+
+  router.handle(endpoints.removeUser, ({ caller, params }) =>
+    withMember(services, caller, params.id, (tx, member) => removeMember(tx, member, caller)),
+  );
+}
+
+export function teamFeature(services: Services): Feature {
+  return {
+    frames: teamFrames(services),
+    routes(router) {
+      profileRoutes(router, services);
+      workspaceRoutes(router, services);
+      memberRoutes(router, services);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 25_000, interval: 20 } } };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...shared, name: 'sqlite', include: ['{contract,server,widget,e2e}/**/*.test.ts'] } },
+      {
+        // The server's tests again, but for `*.unit.test.ts`, which have no database in them.
+        test: {
+          ...shared,
+          name: 'postgres',
+          include: ['server/**/*.test.ts'],
+          exclude: ['**/*.unit.test.ts'],
+          globalSetup: 'server/src/testing/postgresSetup.ts',
+        },
+      },
+    ],
+  },
+});
