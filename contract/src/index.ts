@@ -13,5 +13,6 @@ export * from './limits';
 export * from './messages';
 export * from './phone';
 export * from './search';
+export * from './sms';
 export * from './tags';
 export * from './team';
