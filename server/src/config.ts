@@ -27,6 +27,8 @@ export interface Config {
   instagramApiUrl: string;
   telegramApiUrl: string;
   logLevel: string;
+  /** How long a stop waits for answers to sends that are under way. */
+  sendGraceMs: number;
   /** Holds the web build in `web/`, and `widget.js`. */
   assetsDir: string;
 }
@@ -116,6 +118,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     instagramApiUrl: env.INSTAGRAM_API_URL,
     telegramApiUrl: env.TELEGRAM_API_URL,
     logLevel: env.LOG_LEVEL,
+    sendGraceMs: 5000,
     assetsDir: import.meta.dirname,
   };
 }

@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { MINUTE, SECOND } from '../clock';
+import { MINUTE } from '../clock';
 import type { ChannelRow } from '../db/tables';
 import type { Services } from '../services';
 import { Worker } from '../worker';
@@ -9,8 +9,6 @@ import { Sender, type Line } from './outbound/sender';
 import type { Link } from './transport';
 
 const RECHECK_MS = MINUTE;
-/** How long a stop waits for answers to sends that are under way. */
-const STOP_GRACE_MS = 5 * SECOND;
 
 /** All that one channel does in the background. Each has its own, so a slow channel holds up no other. */
 export class ChannelRunner {
@@ -52,7 +50,7 @@ export class ChannelRunner {
   }
 
   async stop(): Promise<void> {
-    const patience = setTimeout(() => this.aborter.abort(), STOP_GRACE_MS);
+    const patience = setTimeout(() => this.aborter.abort(), this.services.config.sendGraceMs);
     const idle = Promise.all([this.jobs.stop(), this.recovery.stop()]);
     await this.sender.stop();
     clearTimeout(patience);
