@@ -1,12 +1,18 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ContactScreen } from '../screens/contacts/ContactScreen';
+import { MergeContactScreen } from '../screens/contacts/MergeContactScreen';
+import { NewContactScreen } from '../screens/contacts/NewContactScreen';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { FlowPickerScreen } from '../screens/flows/FlowPickerScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
 import { InviteScreen } from '../screens/signIn/InviteScreen';
 import { ResetPasswordScreen } from '../screens/signIn/ResetPasswordScreen';
 import { SetupScreen } from '../screens/signIn/SetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TagsScreen } from '../screens/tags/TagsScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
 import { useSession } from '../store';
 import { hideWhenCovered } from './coveredScreens';
@@ -36,11 +42,17 @@ export function RootStack(): ReactElement {
       {role !== null && (
         <Stack.Group navigationKey={sessionKey}>
           <Stack.Screen name="Tabs" component={TabsNavigator} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Contact" component={ContactScreen} />
+          <Stack.Screen name="NewContact" component={NewContactScreen} />
+          <Stack.Screen name="FlowPicker" component={FlowPickerScreen} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>
       )}
       {role === 'admin' && (
         <Stack.Group>
+          <Stack.Screen name="MergeContact" component={MergeContactScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
           <Stack.Screen name="Workspace" component={WorkspaceScreen} />
         </Stack.Group>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { BlockedAlertsNotice } from '../components/BlockedAlertsNotice';
+import { ContactsTab } from '../screens/contacts/ContactsTab';
 import { InboxTab } from '../screens/inbox/InboxTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
 import { hideWhenCovered } from './coveredScreens';
@@ -22,6 +23,7 @@ export function TabsNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Inbox" component={InboxTab} />
+      <Tabs.Screen name="Contacts" component={ContactsTab} />
       <Tabs.Screen name="Settings" component={SettingsTab} />
     </Tabs.Navigator>
   );

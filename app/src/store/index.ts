@@ -1,9 +1,13 @@
 export type { ConnectionState, InboxView, OutboxEntry, Outgoing, ThreadMessage } from '../sync';
+export * from './contactList';
 export * from './contacts';
 export * from './conversations';
 export * from './directory';
+export * from './language';
 export * from './session';
+export * from './tags';
 export * from './threads';
+export * from './useFetched';
 export * from './useLoad';
 export * from './usePager';
 export * from './useSynced';

@@ -1,0 +1,83 @@
+import { endpoints, type Contact } from '@live-chat-crm/contract';
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { explain } from '../../api';
+import { ChipRow } from '../../components/ChipRow';
+import { SaveBar } from '../../components/SaveBar';
+import { TagChip } from '../../components/TagChip';
+import { useAttempt } from '../../hooks/useAttempt';
+import { counted } from '../../lib/counted';
+import { call, useFetched, useTagsById } from '../../store';
+import { space, themedStyles } from '../../theme';
+import { Badge, Card, ErrorView, FormScroll, Notice, SkeletonRows, Text, toast } from '../../ui';
+import { fieldLabel, storedFields } from './form/contactEdits';
+
+interface Props {
+  target: Contact;
+  source: Contact;
+  onCancel: () => void;
+  onMerged: () => void;
+}
+
+/** Shows what a merge would give, and does it. */
+export function MergeReview({ target, source, onCancel, onMerged }: Props): ReactElement {
+  const { id } = target;
+  const sourceId = source.id;
+  const styles = useStyles();
+  const { attempt, busy } = useAttempt();
+  const { data, error, reload } = useFetched(
+    useCallback(() => call(endpoints.previewMerge, { params: { id }, query: { sourceId } }), [id, sourceId]),
+  );
+  const tags = useTagsById(data?.contact.tagIds ?? []);
+  if (!data)
+    return error === null ? <SkeletonRows count={3} /> : <ErrorView message={explain(error)} onRetry={reload} />;
+
+  async function merge(): Promise<void> {
+    await call(endpoints.mergeContacts, { params: { id }, body: { sourceId } });
+    toast.success('Contacts merged');
+    onMerged();
+  }
+
+  const before = storedFields(target);
+  const fields = [...storedFields(data.contact)].filter(([, value]) => value !== '');
+  return (
+    <>
+      <FormScroll>
+        <Notice
+          message={`“${source.name}” becomes part of “${target.name}”. Nothing is lost, but it can't be undone.`}
+        />
+        <Card title="After the merge">
+          {fields.map(([key, value]) => (
+            <View key={key} style={styles.field}>
+              <View style={styles.texts}>
+                <Text variant="label" color="faintText">
+                  {fieldLabel(key)}
+                </Text>
+                <Text>{value}</Text>
+              </View>
+              {value !== before.get(key) && <Badge tone="success" title={before.get(key) ? 'Extended' : 'Added'} />}
+            </View>
+          ))}
+          {tags.length > 0 && (
+            <ChipRow style={styles.tags}>
+              {tags.map((tag) => (
+                <TagChip key={tag.id} tag={tag} />
+              ))}
+            </ChipRow>
+          )}
+          <Text color="secondText" style={styles.totals}>
+            {counted(data.conversationCount, 'conversation')} and {counted(data.subscriptionCount, 'Smart Flow')}
+          </Text>
+        </Card>
+      </FormScroll>
+      <SaveBar saveTitle="Merge" submit={() => attempt(merge)} busy={busy} problem={undefined} onCancel={onCancel} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  texts: { flex: 1, gap: 2 },
+  tags: { rowGap: space.xs, marginVertical: 0 },
+  totals: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,73 @@
+import type { SmartFlow } from '@live-chat-crm/contract';
+import Workflow from 'lucide-react-native/icons/workflow';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { counted } from '../../lib/counted';
+import { useTags } from '../../store';
+import { radii, space, themedStyles } from '../../theme';
+import { IconDisc, Tappable, Text } from '../../ui';
+import { StepLine, stepText } from './StepLine';
+
+const PREVIEW_STEPS = 4;
+
+interface Props {
+  flow: SmartFlow;
+  label: string;
+  badge?: ReactNode;
+  onPress: () => void;
+}
+
+/** A flow with its description and first steps. */
+export function FlowCard({ flow, label, badge, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const tags = useTags();
+  const preview = flow.steps.slice(0, PREVIEW_STEPS);
+  const rest = flow.steps.length - preview.length;
+  const hint = [flow.description, ...preview.map((step) => stepText(step, tags))].filter(Boolean).join('. ');
+  return (
+    <Tappable label={label} accessibilityHint={hint} onPress={onPress} style={styles.card}>
+      <View style={styles.top}>
+        <IconDisc icon={Workflow} tone={flow.active ? 'accent' : 'neutral'} />
+        <View style={styles.texts}>
+          <View style={styles.title}>
+            <Text variant="rowTitle" style={styles.name}>
+              {flow.name}
+            </Text>
+            {badge}
+          </View>
+          <Text variant="hint" color="faintText">
+            {flow.description || counted(flow.steps.length, 'step')}
+          </Text>
+        </View>
+      </View>
+      {preview.length > 0 && (
+        <View style={styles.steps}>
+          {preview.map((step, index) => (
+            <StepLine key={step.id ?? index} step={step} />
+          ))}
+          {rest > 0 && (
+            <Text variant="hint" color="faintText">
+              and {counted(rest, 'more step')}
+            </Text>
+          )}
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.tile,
+    backgroundColor: colors.card,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  texts: { flex: 1, gap: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  steps: { gap: space.xs, padding: space.md, borderRadius: radii.field, backgroundColor: colors.page },
+}));

@@ -1,0 +1,47 @@
+import type { FlowStep, Tag } from '@live-chat-crm/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import TagGlyph from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '../../lib/counted';
+import { useTags } from '../../store';
+import { space } from '../../theme';
+import { Icon, Text } from '../../ui';
+import { splitWait } from './waitUnits';
+
+export const STEP_KINDS = {
+  send: { title: 'Send', icon: MessageCircle },
+  wait: { title: 'Wait', icon: Clock },
+  tag: { title: 'Tag', icon: TagGlyph },
+} as const;
+
+export function stepText(step: FlowStep, tags: Tag[]): string {
+  if (step.type === 'send') return `“${step.text}”`;
+  if (step.type === 'wait') {
+    const { amount, unit } = splitWait(step.seconds);
+    return `Wait ${counted(amount, unit)}`;
+  }
+  const tag = tags.find(({ id }) => id === step.tagId);
+  return tag ? `Add the tag ${tag.name}` : 'Skipped: its tag was deleted';
+}
+
+export function StepLine({ step, lines = 1 }: { step: FlowStep; lines?: number }): ReactElement {
+  const tags = useTags();
+  return (
+    <View style={styles.line}>
+      <View style={styles.glyph}>
+        <Icon icon={STEP_KINDS[step.type].icon} size={14} color="faintText" />
+      </View>
+      <Text variant="preview" color="secondText" numberOfLines={lines} style={styles.text}>
+        {stepText(step, tags)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.sm },
+  glyph: { paddingTop: 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endpoints, tagBody, type Tag } from '@live-chat-crm/contract';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { hasStatus } from '../../api';
+import { useSubmit } from '../../hooks/useSubmit';
+import { call, useTags } from '../../store';
+import { Button, ErrorText, FormField } from '../../ui';
+import { ColorChoice, leastUsedColor } from './TagColors';
+
+/** Edits `tag`, or creates one. */
+export function TagForm({ tag, onSaved }: { tag?: Tag; onSaved: () => void }): ReactElement {
+  const tags = useTags();
+  const form = useForm({
+    resolver: zodResolver(tagBody),
+    defaultValues: { name: tag?.name ?? '', color: tag?.color ?? leastUsedColor(tags) },
+  });
+  const { submit, busy, problem } = useSubmit(form, async (body) => {
+    try {
+      await (tag ? call(endpoints.updateTag, { params: { id: tag.id }, body }) : call(endpoints.createTag, { body }));
+      onSaved();
+    } catch (error) {
+      if (!hasStatus(error, 409)) throw error;
+      form.setError('name', { message: 'A tag with this name already exists' }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Tag name"
+        autoFocus
+        autoCapitalize="none"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <Controller
+        control={form.control}
+        name="color"
+        render={({ field }) => <ColorChoice value={field.value} onChange={field.onChange} />}
+      />
+      <ErrorText>{problem}</ErrorText>
+      <Button title={tag ? 'Save' : 'Create tag'} busy={busy} onPress={submit} />
+    </>
+  );
+}
