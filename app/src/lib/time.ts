@@ -30,8 +30,9 @@ export function dayTitle(time: Time, now = Date.now()): string {
   return byRecency(time, now, { today: '[Today]', week: 'dddd', year: 'D MMMM', older: 'D MMMM YYYY' });
 }
 
+/** Runs over every message of a thread, for which moment is too slow. */
 export function onSameDay(a: Time, b: Time): boolean {
-  return moment(a).isSame(b, 'day');
+  return new Date(a).setHours(0, 0, 0, 0) === new Date(b).setHours(0, 0, 0, 0);
 }
 
 export function nextMidnight(now: number): number {

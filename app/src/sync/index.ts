@@ -4,7 +4,7 @@ export { changeMessage, mergeContact } from './merge';
 export type { Outgoing } from './outbox';
 export type { OutboxEntry } from './outboxEntry';
 export * from './ports';
-export { ignoreFailure, parseJson } from './records';
+export { ignoreFailure, parseJson, without } from './records';
 export * from './selectors';
 export type { ConnectionState, SyncState } from './state';
 export { loadOlder, openThread } from './threads';

@@ -1,13 +1,13 @@
-import { baseLanguage, LANGUAGE_NAMES } from '@live-chat-crm/contract';
+import { baseLanguage } from '@live-chat-crm/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
+import { LANGUAGES } from '../../lib/languages';
 import { chooseAppearance, useAppearance } from '../../theme';
 import { RowGroup } from '../../ui';
 import { ChoiceSetting } from './ChoiceSetting';
 import { useMySetting } from './useMySetting';
 
-const LANGUAGES = Object.entries(LANGUAGE_NAMES).sort(([, a], [, b]) => a.localeCompare(b));
 const APPEARANCES = [
   ['system', 'System'],
   ['light', 'Light'],

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { writingStyleOf } from '../../../lib/writing';
+import { space, TAP_SIZE } from '../../../theme';
+import { BareInput } from '../../../ui';
+import type { BareInputProps } from '../../../ui/BareInput';
+
+const IN_BROWSER = Platform.OS === 'web';
+/** A phone's field grows with its text by itself. */
+const GROWING = IN_BROWSER ? ({ fieldSizing: 'content' } as TextStyle) : undefined;
+/** Safari reports the Enter that picks an input method's word by this code alone. */
+const COMPOSING_KEY_CODE = 229;
+
+/** Enter on a real keyboard. On a touch screen, with Shift, or inside an input method, it does its usual job. */
+function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  if (!IN_BROWSER || nativeEvent.key !== 'Enter') return false;
+  const { shiftKey, isComposing, keyCode } = nativeEvent as unknown as KeyboardEvent;
+  return !shiftKey && !isComposing && keyCode !== COMPOSING_KEY_CODE && matchMedia('(pointer: fine)').matches;
+}
+
+/** It has no `maxLength`, which would cut a pasted text without a word. */
+export function ComposerInput({
+  onSend,
+  ...input
+}: BareInputProps & { value: string; onSend: () => void }): ReactElement {
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isSendKey(event)) return;
+    event.preventDefault();
+    onSend();
+  }
+
+  return (
+    <BareInput
+      {...input}
+      multiline
+      onKeyPress={onKeyPress}
+      style={[styles.input, GROWING, writingStyleOf(input.value)]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: TAP_SIZE,
+    maxHeight: 140,
+    paddingHorizontal: 14,
+    paddingTop: 14,
+    paddingBottom: space.xxs,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../../../hooks/useNow';
+import { dayTitle, nextMidnight } from '../../../lib/time';
+import { radii, space, themedStyles } from '../../../theme';
+import { Text } from '../../../ui';
+
+export const DayDivider = memo(function DayDivider({ time }: { time: string }): ReactElement {
+  const styles = useStyles();
+  const now = useNow(null);
+  // At midnight "Today" becomes "Yesterday".
+  useNow(nextMidnight(now));
+  return (
+    <View style={styles.row}>
+      <View style={styles.day}>
+        <Text variant="label" color="secondText" role="heading" aria-level={2}>
+          {dayTitle(time, now)}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+export function UnreadDivider(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.rule} />
+      <Text variant="label" color="accentText" role="heading" aria-level={2}>
+        New messages
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+  },
+  day: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  rule: { flex: 1, height: 1, opacity: 0.4, backgroundColor: colors.accentText },
+}));
