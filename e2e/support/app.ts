@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { PASSWORD, type TestServer } from '../../server/src/testing/testServer';
+
+/** Signs in through the form, as the admin unless told otherwise, and waits for the Inbox. */
+export async function signIn(page: Page, server: TestServer, member = server.admin) {
+  await page.goto(`${server.url}/app/`);
+  await page.getByLabel('Email', { exact: true }).fill(member.user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+}
+
+export function inboxRow(page: Page, contactName: string) {
+  return page.getByTestId('inbox-row').and(page.getByRole('button', { name: `${contactName},` }));
+}
+
+export function inboxTab(page: Page, title: 'Mine' | 'Unassigned' | 'All') {
+  return page.getByRole('tab', { name: new RegExp(`^${title}(,|$)`) });
+}
+
+/** Starts the app again with no network. A phone has the app's code installed, so that alone still loads. */
+export async function restartOffline(page: Page, server: TestServer) {
+  await page.context().setOffline(true);
+  await page.route(`${server.url}/app/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.goto(`${server.url}/app/`);
+}
+
+export async function expectAccessible(page: Page) {
+  // Polled, since colours are not final while a sheet or a toast is still fading in.
+  await expect
+    .poll(async () => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
+    })
+    .toEqual([]);
+}
