@@ -1,8 +1,10 @@
 import { authFeature } from './auth/authFeature';
 import { channelsFeature } from './channels/channelsFeature';
 import { contactsFeature } from './contacts/contactsFeature';
+import { flowsFeature } from './flows/flowsFeature';
 import { housekeepingFeature } from './housekeeping';
 import { inboxFeature } from './inbox/inboxFeature';
+import { languageFeature } from './language/languageFeature';
 import { mediaFeature } from './media/mediaFeature';
 import type { Feature, Services } from './services';
 import { teamFeature } from './team/teamFeature';
@@ -12,6 +14,8 @@ export const FEATURES: ((services: Services) => Feature)[] = [
   teamFeature,
   inboxFeature,
   contactsFeature,
+  flowsFeature,
+  languageFeature,
   mediaFeature,
   channelsFeature,
   housekeepingFeature,

@@ -8,6 +8,7 @@ import {
 } from '@live-chat-crm/contract';
 import { flag, type ContactRow, type ConversationRow } from '../db/tables';
 import type { Tx } from '../db/tx';
+import { conversationsOfContact } from '../inbox/conversations';
 import { changeContact, insertContact, requireContact } from './contacts';
 
 /** A customer, as a channel describes them. */
@@ -35,17 +36,22 @@ function typedEmail({ email }: Sender): string | null {
   return email === undefined ? null : (emailField.safeParse(email).data ?? null);
 }
 
+/** The number of a contact that was merged away leads to the one that took it in. */
 async function findOnlyOwner({ db, workspaceId }: Tx, phone: string): Promise<ContactRow | undefined> {
-  const owners = await db
+  const holders = await db
     .selectFrom('contacts')
-    .selectAll()
+    .select('id')
     .where('phone', 'in', phoneSpellings(phone))
     .where('workspaceId', '=', workspaceId)
     .where('phoneTrusted', '=', 1)
-    .where('mergedIntoId', 'is', null)
-    .limit(2)
     .execute();
-  return owners.length === 1 ? owners[0] : undefined;
+  let owner: ContactRow | undefined;
+  for (const { id } of holders) {
+    const contact = await requireContact(db, workspaceId, id);
+    if (owner && owner.id !== contact.id) return undefined;
+    owner = contact;
+  }
+  return owner;
 }
 
 /** The contact for an identity that its channel has not seen before. */
@@ -78,7 +84,13 @@ export async function contactForSender(
   return { contact, isNewContact: true };
 }
 
-/** Fills in what a known sender's contact lacks. A name that an agent typed stays. True if anything changed. */
+/** A contact on several channels keeps its first name, or their profiles would take turns with every message. */
+async function followsProfileName({ db }: Tx, contact: ContactRow): Promise<boolean> {
+  if (contact.nameSource !== 'provider') return contact.nameSource === 'placeholder';
+  return (await conversationsOfContact(db, contact.id)).length === 1;
+}
+
+/** Fills in what a known sender's contact lacks. What an agent typed or cleared stays. True if anything changed. */
 export async function learnFromSender(tx: Tx, conversation: ConversationRow, sender: Sender): Promise<boolean> {
   const name = profileName(sender);
   const hasNewName = name !== '' && name !== conversation.contactName;
@@ -87,10 +99,11 @@ export async function learnFromSender(tx: Tx, conversation: ConversationRow, sen
   if (!hasNewName && !newPhone && !email) return false;
 
   const contact = await requireContact(tx.db, tx.workspaceId, conversation.contactId);
+  const phoneTrusted = flag(vouchesForPhones(conversation.channelType));
   const changes: Partial<ContactRow> = {
-    ...(hasNewName && contact.nameSource !== 'agent' && { name, nameSource: 'provider' }),
-    ...(newPhone && { phone: newPhone, phoneTrusted: flag(vouchesForPhones(conversation.channelType)) }),
-    ...(email && contact.email === null && { email }),
+    ...(hasNewName && (await followsProfileName(tx, contact)) && { name, nameSource: 'provider' }),
+    ...(newPhone && !contact.phoneCleared && { phone: newPhone, phoneTrusted }),
+    ...(email && contact.email === null && !contact.emailCleared && { email }),
   };
   if (Object.keys(changes).length === 0) return false;
   await changeContact(tx, contact, changes);

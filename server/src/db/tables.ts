@@ -8,6 +8,7 @@ import type {
   Role,
 } from '@live-chat-crm/contract';
 import type { Kysely } from 'kysely';
+import type { FlowRow, SubscriptionRow } from '../flows/rows';
 
 // Times are milliseconds since 1970. JSON is text, and flags are numbers, since SQLite binds neither.
 export type Flag = 0 | 1;
@@ -110,6 +111,9 @@ export interface ContactRow {
   phone: string | null;
   /** The number came from an agent or a channel that vouches for it, so new identities may link by it. */
   phoneTrusted: Flag;
+  // An agent emptied the field, so no channel fills it in again.
+  phoneCleared: Flag;
+  emailCleared: Flag;
   company: string | null;
   notes: string | null;
   /** JSON. */
@@ -122,17 +126,28 @@ export interface ContactRow {
   revision: number;
 }
 
+/** A custom field's name, for as long as a contact has it. */
+export interface ContactFieldNameRow {
+  workspaceId: string;
+  name: string;
+  contactCount: number;
+}
+
 export interface TagRow {
   id: string;
   workspaceId: string;
   name: string;
   nameKey: string;
   color: string;
+  contactCount: number;
 }
 
 export interface ContactTagRow {
   contactId: string;
   tagId: string;
+  // Copied from the contact, so that a tag's contacts are one ordered run of an index.
+  sortName: string;
+  searchText: string;
 }
 
 /** One of the ids by which a channel knows a customer. The conversation names the contact. */
@@ -245,6 +260,7 @@ export interface Tables {
   channelLeases: ChannelLeaseRow;
   channelJobs: ChannelJobRow;
   contacts: ContactRow;
+  contactFieldNames: ContactFieldNameRow;
   tags: TagRow;
   contactTags: ContactTagRow;
   conversations: ConversationRow;
@@ -253,6 +269,8 @@ export interface Tables {
   messages: MessageRow;
   messageParts: MessagePartRow;
   uploads: UploadRow;
+  flows: FlowRow;
+  flowSubscriptions: SubscriptionRow;
 }
 
 export type Db = Kysely<Tables>;

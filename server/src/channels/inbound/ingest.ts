@@ -35,7 +35,7 @@ async function applyMessage(services: Services, tx: Tx, link: Link, update: Mess
   if (providerId !== null && (await findByProviderId(tx, link.id, providerId))) return;
   if (echo) {
     const own = await findOwnPart(tx, link.id, { providerId, ref: echo.ref });
-    if (own) return applyReceipt(tx, own, { status: 'sent' });
+    if (own) return applyReceipt(services, tx, own, { status: 'sent' });
     // It may be the echo of a send whose answer, and so whose id, is still to come.
     if (providerId !== null && (await isSendUnderWay(tx, link, update)))
       return hold(tx, link, update, providerId, HOLD_MS.echo);
@@ -65,13 +65,13 @@ export async function applyUpdate(services: Services, tx: Tx, link: Link, update
       return applyMessage(services, tx, link, update);
     case 'receipt': {
       const own = await findOwnPart(tx, link.id, update);
-      if (own) await applyReceipt(tx, own, update);
+      if (own) await applyReceipt(services, tx, own, update);
       else if (update.providerId) await hold(tx, link, update, update.providerId, HOLD_MS.receipt);
       return;
     }
     case 'watermark': {
       const { conversation } = await findByIds(tx, link.id, update.customerIds);
-      return conversation && applyWatermark(tx, conversation.id, update.time);
+      return conversation && applyWatermark(services, tx, conversation.id, update.time);
     }
     case 'identity':
       if ((await findByIds(tx, link.id, update.customer.ids)).conversation)

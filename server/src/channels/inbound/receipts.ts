@@ -1,6 +1,7 @@
 import type { MessagePartRow, MessageRow } from '../../db/tables';
 import type { Tx } from '../../db/tx';
 import { findMessage } from '../../inbox/messages';
+import type { Services } from '../../services';
 import { failMessage, recordPart, settleMessage } from '../outbound/outbox';
 import { readPartRef } from '../outbound/parts';
 import type { PartPointer, ReceiptUpdate } from './updates';
@@ -41,6 +42,7 @@ export async function findOwnPart(
 
 /** A part's status only moves forward: nothing undoes "delivered". */
 export async function applyReceipt(
+  services: Services,
   tx: Tx,
   { message, part }: OwnPart,
   { status, reason }: Pick<ReceiptUpdate, 'status' | 'reason'>,
@@ -52,12 +54,12 @@ export async function applyReceipt(
       .where('messageId', '=', message.id)
       .where('partIndex', '=', part.partIndex)
       .execute();
-    if (status === 'failed') return failMessage(tx, message, reason || 'The provider could not deliver it');
+    if (status === 'failed') return failMessage(services, tx, message, reason || 'The provider could not deliver it');
   }
-  await settleMessage(tx, message);
+  await settleMessage(services, tx, message);
 }
 
-export async function applyWatermark(tx: Tx, conversationId: string, time: number): Promise<void> {
+export async function applyWatermark(services: Services, tx: Tx, conversationId: string, time: number): Promise<void> {
   const awaiting = await tx.db
     .selectFrom('messages')
     .selectAll()
@@ -67,6 +69,6 @@ export async function applyWatermark(tx: Tx, conversationId: string, time: numbe
     .execute();
   for (const message of awaiting) {
     await tx.db.updateTable('messageParts').set({ status: 'delivered' }).where('messageId', '=', message.id).execute();
-    await settleMessage(tx, message);
+    await settleMessage(services, tx, message);
   }
 }

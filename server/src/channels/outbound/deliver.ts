@@ -59,7 +59,7 @@ async function recordSent(
 ): Promise<void> {
   await recordPart(tx, message, index, providerId);
   await tx.db.updateTable('messages').set({ claimedAt: null }).where('id', '=', message.id).execute();
-  await settleMessage(tx, { ...message, claimedAt: null });
+  await settleMessage(services, tx, { ...message, claimedAt: null });
   link.transport.onSent?.(tx, message.conversationId);
   if (providerId !== null) await applyHeldUpdates(services, tx, link, providerId);
 }
@@ -85,7 +85,9 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
   if (plan.length === 0)
     return recordFault(errand, message.id, 0, new ProviderError('permanent', 'The message is empty'));
   if (missing.length === 0)
-    return storeOutcome(errand, message.id, (tx, stored) => settleMessage(tx, { ...stored, partCount: plan.length }));
+    return storeOutcome(errand, message.id, (tx, stored) =>
+      settleMessage(services, tx, { ...stored, partCount: plan.length }),
+    );
 
   for (const [index, { text, hasImage }] of missing) {
     const image = hasImage ? await prepareImage(errand, message).catch(() => undefined) : null;
@@ -94,7 +96,7 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
     if (!(await errand.awaitTurn())) return;
     const place = { index, count: plan.length };
     const conversation = await services.database.write(link.workspaceId, (tx) =>
-      claimPart(services, tx, message.id, place, limits.idempotent),
+      claimPart(services, tx, message, place, limits.idempotent),
     );
     if (!conversation) return;
 

@@ -69,19 +69,26 @@ export function readParts(db: Db, messageId: string): Promise<MessagePartRow[]> 
   return db.selectFrom('messageParts').selectAll().where('messageId', '=', messageId).execute();
 }
 
-export async function failMessage(tx: Tx, message: MessageRow, reason: string): Promise<void> {
+async function reportLeft({ hooks }: Services, tx: Tx, before: MessageRow): Promise<void> {
+  if (before.direction !== 'bot' || before.status !== 'sending') return;
+  for (const hook of hooks) await hook.botMessageLeft?.(tx, before);
+}
+
+export async function failMessage(services: Services, tx: Tx, message: MessageRow, reason: string): Promise<void> {
   await changeMessage(tx, message, { ...OUT_OF_OUTBOX, status: 'failed', failureReason: asReason(reason) });
   tx.signal('outbox', message.channelId);
+  await reportLeft(services, tx, message);
 }
 
 /** Sets a message's status from its parts, once the provider has them all. */
-export async function settleMessage(tx: Tx, message: MessageRow): Promise<void> {
+export async function settleMessage(services: Services, tx: Tx, message: MessageRow): Promise<void> {
   const parts = await readParts(tx.db, message.id);
   if (parts.length < (message.partCount ?? 1) || parts.some((part) => part.status === 'failed')) return;
   const status = parts.every((part) => part.status === 'delivered') ? 'delivered' : 'sent';
   if (status === message.status) return;
   await changeMessage(tx, message, { ...OUT_OF_OUTBOX, status, failureReason: null });
   if (message.status === 'sending') tx.signal('outbox', message.channelId);
+  await reportLeft(services, tx, message);
 }
 
 async function isWithdrawn(
@@ -102,12 +109,13 @@ async function isWithdrawn(
 export async function claimPart(
   services: Services,
   tx: Tx,
-  messageId: string,
+  { id: messageId, position }: MessageRow,
   part: { index: number; count: number },
   idempotent: boolean,
 ): Promise<ConversationRow | null> {
   const message = await findMessage(tx.db, messageId);
-  if (message?.status !== 'sending') return null;
+  // A flow may have withdrawn it since it was read, and queued new text under the same id.
+  if (message?.status !== 'sending' || message.position !== position) return null;
   if ((await readParts(tx.db, messageId)).some(({ partIndex }) => partIndex === part.index)) return null;
   const conversation = await readConversation(tx.db, message.conversationId);
   if (await isWithdrawn(services, tx, idempotent ? { ...message, claimedAt: null } : message, conversation))
@@ -116,7 +124,7 @@ export async function claimPart(
   const bar = findSendBar(conversation, message.direction === 'bot' ? 'bot' : 'person', tx.now);
   const reason = message.claimedAt !== null && !idempotent ? UNCONFIRMED_NOTICE : bar && SEND_BARS[bar];
   if (reason) {
-    await failMessage(tx, message, reason);
+    await failMessage(services, tx, message, reason);
     return null;
   }
   await tx.db
@@ -159,10 +167,10 @@ export async function recordFailure(
   fault: ProviderError,
   idempotent: boolean,
 ): Promise<void> {
-  if (fault.kind === 'unknown' && !idempotent) return failMessage(tx, message, UNCONFIRMED_NOTICE);
+  if (fault.kind === 'unknown' && !idempotent) return failMessage(services, tx, message, UNCONFIRMED_NOTICE);
   const isOverdue = tx.now - (message.queuedAt ?? 0) >= RETRY_FOR_MS;
   if (fault.kind === 'permanent' || fault.kind === 'credentials' || isOverdue)
-    return failMessage(tx, message, fault.message);
+    return failMessage(services, tx, message, fault.message);
 
   const wait = Math.min(Math.max(backoffMs(message.attempts), fault.retryAfterMs), RETRY_FOR_MS);
   const retry = { claimedAt: null, attempts: message.attempts + 1, nextAttemptAt: tx.now + Math.ceil(wait) };

@@ -89,7 +89,7 @@ export class Sender {
       );
     await this.services.database.write(this.channel.workspaceId, async (tx) => {
       const queued = await findMessage(tx.db, message.id);
-      if (queued?.status === 'sending') await failMessage(tx, queued, DISCONNECTED_NOTICE);
+      if (queued?.status === 'sending') await failMessage(this.services, tx, queued, DISCONNECTED_NOTICE);
     });
   }
 
