@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -17,8 +17,12 @@ export function chooseAppearance(choice: AppearanceChoice): void {
   useAppearance.setState({ choice });
 }
 
+// One listener for all: the web's `useColorScheme` subscribes afresh at each render, and misses changes meanwhile.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+
 export function useScheme(): Scheme {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
   const choice = useAppearance((state) => state.choice);
   return choice === 'system' ? system : choice;
 }
