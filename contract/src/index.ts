@@ -16,3 +16,4 @@ export * from './search';
 export * from './sms';
 export * from './tags';
 export * from './team';
+export * from './webchat';

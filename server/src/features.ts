@@ -1,5 +1,6 @@
 import { authFeature } from './auth/authFeature';
 import { channelsFeature } from './channels/channelsFeature';
+import { webchatFeature } from './channels/webchat/webchatFeature';
 import { contactsFeature } from './contacts/contactsFeature';
 import { flowsFeature } from './flows/flowsFeature';
 import { housekeepingFeature } from './housekeeping';
@@ -18,5 +19,6 @@ export const FEATURES: ((services: Services) => Feature)[] = [
   languageFeature,
   mediaFeature,
   channelsFeature,
+  webchatFeature,
   housekeepingFeature,
 ];

@@ -7,6 +7,7 @@ export type Topic =
   | 'channelJobs' // a channel's id
   | 'flows' // a workspace's id
   | 'flowSteps' // a workspace's id
+  | 'visitors' // a webchat conversation's id
   | 'presence'; // JSON
 
 export type Signal = [topic: Topic, key: string];

@@ -26,6 +26,11 @@ export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
+/** A browser cannot set a socket's header, so it offers the subprotocols `bearer` and the token. */
+export function socketToken(request: FastifyRequest): string {
+  return /^bearer,\s*(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1] ?? bearerToken(request);
+}
+
 /** Serves the contract's endpoints: a handler runs only for a caller with access, and only on parsed input. */
 export class Router {
   constructor(

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { authenticate, type Caller } from '../auth/sessions';
 import { parseInput } from '../http/apiError';
-import { bearerToken } from '../http/router';
+import { socketToken } from '../http/router';
 import { findVisibleConversation } from '../inbox/conversations';
 import type { Feature, Services } from '../services';
 import { readLogBounds, type LogBounds } from './eventLog';
@@ -19,11 +19,6 @@ interface Handshake {
   caller: Caller;
   bounds: LogBounds;
   after: number;
-}
-
-/** A browser cannot set the header, so it offers the subprotocols `bearer` and the token. */
-function socketToken(request: FastifyRequest): string {
-  return /^bearer,\s*(\S+)$/.exec(request.headers['sec-websocket-protocol'] ?? '')?.[1] ?? bearerToken(request);
 }
 
 function readFrame(text: string): ClientFrame | null {
