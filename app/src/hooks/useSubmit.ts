@@ -19,7 +19,7 @@ export function useSubmit<Values extends FieldValues, Output>(
 
   function showRefusal(error: unknown): void {
     const faults = Object.entries(error instanceof RequestError ? error.fields : {});
-    const shown = faults.filter(([name]) => name in form.getValues());
+    const shown = faults.filter(([name]) => typeof form.getValues(name as FieldPath<Values>) === 'string');
     for (const [name, message] of shown) form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
     if (shown.length === 0) form.setError('root', { message: describe(error) });
   }

@@ -1,11 +1,15 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ChannelEditorScreen } from '../screens/channels/ChannelEditorScreen';
+import { ChannelsScreen } from '../screens/channels/ChannelsScreen';
 import { ContactScreen } from '../screens/contacts/ContactScreen';
 import { MergeContactScreen } from '../screens/contacts/MergeContactScreen';
 import { NewContactScreen } from '../screens/contacts/NewContactScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { FlowEditorScreen } from '../screens/flows/FlowEditorScreen';
 import { FlowPickerScreen } from '../screens/flows/FlowPickerScreen';
+import { FlowsScreen } from '../screens/flows/FlowsScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { WorkspaceScreen } from '../screens/settings/WorkspaceScreen';
 import { InviteScreen } from '../screens/signIn/InviteScreen';
@@ -53,6 +57,10 @@ export function RootStack(): ReactElement {
       {role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="MergeContact" component={MergeContactScreen} />
+          <Stack.Screen name="Channels" component={ChannelsScreen} />
+          <Stack.Screen name="ChannelEditor" component={ChannelEditorScreen} />
+          <Stack.Screen name="Flows" component={FlowsScreen} />
+          <Stack.Screen name="FlowEditor" component={FlowEditorScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
           <Stack.Screen name="Workspace" component={WorkspaceScreen} />
         </Stack.Group>

@@ -1,26 +1,15 @@
 import type { Contact } from '@live-chat-crm/contract';
-import type { LucideIcon } from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { space } from '../../theme';
-import { Avatar, Card, Chip, Text, toast } from '../../ui';
+import { Avatar, Card, Chip, Text } from '../../ui';
+import { openLink } from '../conversation/feedback';
 
-function Reach({
-  icon,
-  verb,
-  address,
-  url,
-}: {
-  icon: LucideIcon;
-  verb: string;
-  address: string;
-  url: string;
-}): ReactElement {
-  const open = (): void => void Linking.openURL(url).catch(() => toast.error('No app on this device can open it'));
-  return <Chip icon={icon} title={address} label={`${verb} ${address}`} onPress={open} />;
+function mailLink(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }
 
 export function ContactSummary({ contact: { name, company, phone, email } }: { contact: Contact }): ReactElement {
@@ -37,14 +26,11 @@ export function ContactSummary({ contact: { name, company, phone, email } }: { c
       ) : null}
       {phone || email ? (
         <ChipRow style={styles.reach}>
-          {phone ? <Reach icon={Phone} verb="Call" address={phone} url={`tel:${phone}`} /> : null}
+          {phone ? (
+            <Chip icon={Phone} title={phone} label={`Call ${phone}`} onPress={() => openLink(`tel:${phone}`)} />
+          ) : null}
           {email ? (
-            <Reach
-              icon={Mail}
-              verb="Write to"
-              address={email}
-              url={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}
-            />
+            <Chip icon={Mail} title={email} label={`Write to ${email}`} onPress={() => openLink(mailLink(email))} />
           ) : null}
         </ChipRow>
       ) : null}

@@ -40,6 +40,7 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
   const name = flow?.name ?? subscription.flowName;
   const finished = state === 'finished';
   const nextStep = finished ? undefined : flow?.steps[stepNumber - 1];
+  const hasSent = flow?.steps.slice(0, stepNumber - 1).some(({ type }) => type === 'send');
   const hold = holdText(subscription);
   // "Tomorrow" becomes "today" at midnight, and "due now" at the step's time.
   const now = useNow(nextMidnight(useNow(nextStepAt)));
@@ -68,7 +69,9 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
         <View style={[styles.line, styles.channel]}>
           {channelType && <ChannelDisc type={channelType} size={18} />}
           <Text variant="hint" color="faintText">
-            {channelType ? CHANNEL_NAMES[channelType] : !finished && 'Their latest channel'}
+            {channelType
+              ? CHANNEL_NAMES[channelType]
+              : !finished && (hasSent ? 'In a teammate’s chat' : 'On their latest channel')}
           </Text>
         </View>
         {finished && flow?.active && (

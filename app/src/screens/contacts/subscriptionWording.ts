@@ -37,7 +37,8 @@ export function progressText(subscription: FlowSubscription, now: number): strin
 }
 
 export function holdText({ state, holdReason }: FlowSubscription): string | null {
-  return state === 'held' && holdReason ? HOLDS[holdReason] : null;
+  if (state !== 'held') return null;
+  return holdReason ? HOLDS[holdReason] : 'Held in a conversation that a teammate has';
 }
 
 /** The part of its steps that have run, from 0 to 1. */

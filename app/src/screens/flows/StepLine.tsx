@@ -10,11 +10,7 @@ import { space } from '../../theme';
 import { Icon, Text } from '../../ui';
 import { splitWait } from './waitUnits';
 
-export const STEP_KINDS = {
-  send: { title: 'Send', icon: MessageCircle },
-  wait: { title: 'Wait', icon: Clock },
-  tag: { title: 'Tag', icon: TagGlyph },
-} as const;
+const STEP_GLYPHS = { send: MessageCircle, wait: Clock, tag: TagGlyph };
 
 export function stepText(step: FlowStep, tags: Tag[]): string {
   if (step.type === 'send') return `“${step.text}”`;
@@ -31,7 +27,7 @@ export function StepLine({ step, lines = 1 }: { step: FlowStep; lines?: number }
   return (
     <View style={styles.line}>
       <View style={styles.glyph}>
-        <Icon icon={STEP_KINDS[step.type].icon} size={14} color="faintText" />
+        <Icon icon={STEP_GLYPHS[step.type]} size={14} color="faintText" />
       </View>
       <Text variant="preview" color="secondText" numberOfLines={lines} style={styles.text}>
         {stepText(step, tags)}

@@ -1,0 +1,114 @@
+import { CHANNEL_NAMES, endpoints, type Channel, type ChannelType, type TransportInfo } from '@live-chat-crm/contract';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useState, type ReactElement } from 'react';
+import { explain } from '../../api';
+import { useAttempt } from '../../hooks/useAttempt';
+import type { ScreenProps } from '../../navigation/routes';
+import { call, useChannel, useFetched } from '../../store';
+import {
+  Button,
+  ChoiceRow,
+  confirm,
+  EmptyView,
+  ErrorView,
+  Header,
+  RowGroup,
+  Screen,
+  SkeletonRows,
+  toast,
+} from '../../ui';
+import { ChannelForm } from './ChannelForm';
+import { ChannelLinkCard } from './ChannelLinkCard';
+import { ChannelStatus } from './ChannelStatus';
+
+const NO_TRANSPORT = <EmptyView icon={Unplug} message="This server has no way to connect this channel." />;
+
+const readTransports = async (): Promise<TransportInfo[]> => (await call(endpoints.listTransports)).items;
+
+async function disconnectIfConfirmed({ id, label }: Channel): Promise<void> {
+  const agreed = await confirm({
+    title: `Disconnect “${label}”?`,
+    message: 'Messages stop going in and out, and its credentials are erased. Its conversations stay.',
+    confirmTitle: 'Disconnect',
+    destructive: true,
+    icon: Unplug,
+  });
+  if (!agreed) return;
+  await call(endpoints.disconnectChannel, { params: { id } });
+  toast.success('Channel disconnected');
+}
+
+function EditChannel({ channel, transports }: { channel: Channel; transports: TransportInfo[] }): ReactElement {
+  const { attempt } = useAttempt();
+  const transport = transports.find(({ name }) => name === channel.transport);
+  if (!transport) return NO_TRANSPORT;
+  return (
+    <ChannelForm
+      type={channel.type}
+      transport={transport}
+      channel={channel}
+      above={
+        <>
+          <ChannelStatus channel={channel} transport={transport} />
+          {channel.links.map((link) => (
+            <ChannelLinkCard key={link.label} link={link} />
+          ))}
+        </>
+      }
+      below={
+        !channel.disconnected && (
+          <Button
+            title="Disconnect channel"
+            icon={Unplug}
+            variant="dangerOutline"
+            onPress={() => attempt(() => disconnectIfConfirmed(channel))}
+          />
+        )
+      }
+    />
+  );
+}
+
+function ConnectChannel({ type, transports }: { type: ChannelType; transports: TransportInfo[] }): ReactElement {
+  const usable = transports.filter(({ types }) => types.includes(type));
+  const [chosenName, setChosenName] = useState<string>();
+  const chosen = usable.find(({ name }) => name === chosenName) ?? usable[0];
+  if (!chosen) return NO_TRANSPORT;
+  return (
+    <ChannelForm
+      key={chosen.name}
+      type={type}
+      transport={chosen}
+      above={
+        <RowGroup title="Connect through">
+          {usable.map(({ name, label, description }) => (
+            <ChoiceRow
+              key={name}
+              title={label}
+              hint={description}
+              chosen={name === chosen.name}
+              onPress={() => setChosenName(name)}
+            />
+          ))}
+        </RowGroup>
+      }
+    />
+  );
+}
+
+export function ChannelEditorScreen({ route }: ScreenProps<'ChannelEditor'>): ReactElement {
+  const { channelId, type = 'webchat' } = route.params ?? {};
+  const channel = useChannel(channelId);
+  const { data: transports, error, reload } = useFetched(readTransports);
+
+  let content = error === null ? <SkeletonRows count={3} /> : <ErrorView message={explain(error)} onRetry={reload} />;
+  if (transports && channel) content = <EditChannel channel={channel} transports={transports} />;
+  if (transports && !channelId) content = <ConnectChannel type={type} transports={transports} />;
+
+  return (
+    <Screen>
+      <Header title={channelId ? (channel?.label ?? 'Channel') : `Connect ${CHANNEL_NAMES[type]}`} />
+      {content}
+    </Screen>
+  );
+}

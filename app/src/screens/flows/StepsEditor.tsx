@@ -1,0 +1,72 @@
+import { FLOW_LIMITS } from '@live-chat-crm/contract';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
+import { space } from '../../theme';
+import { Button, Card, IconButton, Notice } from '../../ui';
+import { blankStep, type FlowControl } from './flowForm';
+import { STEP_INPUTS } from './StepInputs';
+
+const STEP_TITLES = { send: 'Send', wait: 'Wait', tag: 'Tag' } as const;
+const STEP_TYPES = ['send', 'wait', 'tag'] as const;
+const PLACEHOLDER_HELP =
+  'In a message, {{name}}, {{company}} or a custom field such as {{Plan}} becomes the contact’s own. ' +
+  'Text after a bar stands in when they have none: {{name|there}}.';
+
+export function StepsEditor({ control }: { control: FlowControl }): ReactElement {
+  const { fields, append, remove, move } = useFieldArray({ control, name: 'steps' });
+  return (
+    <>
+      {fields.map(({ id, type }, index) => {
+        const Input = STEP_INPUTS[type];
+        const step = `step ${index + 1}`;
+        const actions = (
+          <View style={styles.actions}>
+            <IconButton
+              icon={ArrowUp}
+              label={`Move ${step} up`}
+              disabled={index === 0}
+              onPress={() => move(index, index - 1)}
+            />
+            <IconButton
+              icon={ArrowDown}
+              label={`Move ${step} down`}
+              disabled={index === fields.length - 1}
+              onPress={() => move(index, index + 1)}
+            />
+            <IconButton icon={Trash2} label={`Remove ${step}`} onPress={() => remove(index)} />
+          </View>
+        );
+        return (
+          <Card key={id} title={`${index + 1}. ${STEP_TITLES[type]}`} action={actions}>
+            <Input control={control} index={index} />
+          </Card>
+        );
+      })}
+      <Card title="Add a step">
+        <ChipRow>
+          {STEP_TYPES.map((type) => (
+            <Button
+              key={type}
+              title={STEP_TITLES[type]}
+              label={`Add a ${type} step`}
+              icon={Plus}
+              variant="soft"
+              size="small"
+              disabled={fields.length >= FLOW_LIMITS.steps}
+              onPress={() => append(blankStep(type))}
+            />
+          ))}
+        </ChipRow>
+      </Card>
+      <Notice tone="neutral" message={PLACEHOLDER_HELP} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginEnd: -space.md } });
