@@ -2,7 +2,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ChannelEditorScreen } from '../screens/channels/ChannelEditorScreen';
-import { ChannelsScreen } from '../screens/channels/ChannelsScreen';
+import { ChannelListScreen } from '../screens/channels/ChannelListScreen';
 import { ContactScreen } from '../screens/contacts/ContactScreen';
 import { MergeContactScreen } from '../screens/contacts/MergeContactScreen';
 import { NewContactScreen } from '../screens/contacts/NewContactScreen';
@@ -57,7 +57,7 @@ export function RootStack(): ReactElement {
       {role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="MergeContact" component={MergeContactScreen} />
-          <Stack.Screen name="Channels" component={ChannelsScreen} />
+          <Stack.Screen name="Channels" component={ChannelListScreen} />
           <Stack.Screen name="ChannelEditor" component={ChannelEditorScreen} />
           <Stack.Screen name="Flows" component={FlowsScreen} />
           <Stack.Screen name="FlowEditor" component={FlowEditorScreen} />

@@ -7,7 +7,7 @@ import { useChannels } from '../../store';
 import { Badge, FormScroll, Header, ListRow, RowGroup, Screen } from '../../ui';
 import { standingOf } from './ChannelStatus';
 
-export function ChannelsScreen({ navigation }: ScreenProps<'Channels'>): ReactElement {
+export function ChannelListScreen({ navigation }: ScreenProps<'Channels'>): ReactElement {
   const channels = useChannels();
   return (
     <Screen>
