@@ -2,17 +2,31 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 export type PhoneReading = { e164: string } | { problem: string };
 
+const INVALID: PhoneReading = { problem: 'Enter a valid phone number' };
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps every script's digits in runs from zero to nine. */
+function asciiDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let start = code;
+  while (DIGIT.test(String.fromCodePoint(start - 1))) start -= 1;
+  return String((code - start) % 10);
+}
+
 /** Reads a number as people type or paste it. A country is never guessed. */
 export function readPhone(typed: string): PhoneReading {
   const tidy = typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, asciiDigit)
+    .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^tel:/i, '')
-    .replace(/^\(?(?:\+|00)\s*/, '+');
-  if (!tidy.startsWith('+')) return { problem: 'Add the country code, such as +1 or +44' };
+    .replace(/^tel: ?/i, '')
+    .replace(/^\(? ?(?:\+ ?00|\+|00) ?/, '+');
+  if (!tidy.startsWith('+'))
+    return DIGIT.test(tidy) && !/\p{L}/u.test(tidy) ? { problem: 'Add the country code, such as +1 or +44' } : INVALID;
   const number = parsePhoneNumberFromString(tidy, { extract: false });
-  return number?.isPossible() && !number.ext ? { e164: number.number } : { problem: 'Enter a valid phone number' };
+  return number?.isPossible() && !number.ext ? { e164: number.number } : INVALID;
 }
 
 /** For providers, which always give the country code but often no plus. */

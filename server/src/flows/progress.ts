@@ -4,12 +4,16 @@ import type { SubscriptionRow } from './rows';
 
 type Place = Pick<SubscriptionRow, 'stepsLeft' | 'lastKnownStepId' | 'currentStepId'>;
 
+export function owedStepIds({ stepsLeft }: Place): string[] {
+  return JSON.parse(stepsLeft) as string[];
+}
+
 /**
  * What a subscriber has yet to get of today's flow, the step under way first. A step that they have had never
  * returns and one that they are owed never goes, wherever an edit moves it. A new one counts if it is ahead of them.
  */
 export function remainingSteps({ steps }: Pick<Flow, 'steps'>, place: Place): Step[] {
-  const owedIds = new Set(JSON.parse(place.stepsLeft) as string[]);
+  const owedIds = new Set(owedStepIds(place));
   const isNew = (step: Step): boolean => Number(step.id) > place.lastKnownStepId;
   const isOwed = (step: Step): boolean => owedIds.has(step.id) && step.id !== place.currentStepId;
   const lastReached = steps.findLastIndex((step) => !isNew(step) && !isOwed(step));

@@ -71,7 +71,7 @@ async function runWorkspace({ database, log }: Services, workspaceId: string): P
     await database.write(workspaceId, runSomeDue);
   } catch (err) {
     if (!(err instanceof StepFault)) throw err;
-    log.error({ err, subscriptionId: err.subscriptionId }, err.message);
+    log.error({ err: err.cause, subscriptionId: err.subscriptionId }, err.message);
     await database.write(workspaceId, async (tx) => {
       const failed = (await findDue(tx, STEPS_PER_WRITE)).find(({ id }) => id === err.subscriptionId);
       if (failed) await changeSubscription(tx, failed, { dueAt: tx.now + MINUTE });

@@ -4,7 +4,7 @@ import type { Tx } from '../db/tx';
 import { advance, AT_REST, changeSubscription, runSteps } from './advance';
 import { takeBackCurrent } from './botMessages';
 import type { Flow } from './flows';
-import { isSending, placeBefore } from './progress';
+import { isSending, owedStepIds, placeBefore } from './progress';
 import type { SubscriptionRow } from './rows';
 
 export function findSubscription(db: Db, contactId: string, flowId: string): Promise<SubscriptionRow | undefined> {
@@ -75,8 +75,7 @@ export async function releaseHeld(tx: Tx, contactId: string): Promise<void> {
 function outranks(first: SubscriptionRow, second: SubscriptionRow): boolean {
   const standing = ({ finishReason }: SubscriptionRow): number =>
     finishReason === 'stopped' ? 2 : Number(finishReason === null);
-  const stepsLeft = (row: SubscriptionRow): number => (JSON.parse(row.stepsLeft) as string[]).length;
-  return (standing(first) - standing(second) || stepsLeft(second) - stepsLeft(first)) > 0;
+  return (standing(first) - standing(second) || owedStepIds(second).length - owedStepIds(first).length) > 0;
 }
 
 /** For a merge. A person gets a flow once, so where both contacts have it one run goes. */
