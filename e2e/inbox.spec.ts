@@ -27,6 +27,26 @@ test('Acceptance check 1: empty inbox', async ({ page, server }) => {
   await expectAccessible(page);
 });
 
+test('Acceptance check 5: assign to teammate', async ({ page, server, gateway, openBrowser }) => {
+  const ana = await server.addMember('Ana Silva');
+  const ben = await server.addMember('Ben Okafor');
+  await gateway.write('José', 'Hola');
+  const bensPage = await openBrowser();
+  await Promise.all([signIn(page, server, ana), signIn(bensPage, server, ben)]);
+  await expect(inboxTab(bensPage, 'Mine')).toHaveAttribute('aria-selected', 'true');
+
+  await inboxTab(page, 'Unassigned').click();
+  await inboxRow(page, 'José').click();
+  await page.getByRole('button', { name: 'Assign', exact: true }).click();
+  await page.getByRole('radio', { name: 'Ben Okafor' }).click();
+  await expect(inboxTab(page, 'Unassigned')).toHaveAccessibleName('Unassigned');
+  await expect(inboxRow(page, 'José')).toHaveCount(0);
+
+  await expect(inboxTab(bensPage, 'Mine')).toHaveAccessibleName('Mine, 1');
+  await inboxRow(bensPage, 'José').click();
+  await expect(bensPage.getByTestId('system-note')).toContainText(/Ana Silva assigned/);
+});
+
 test('a new message lifts its conversation to the top, with its preview and unread count', async ({
   page,
   server,

@@ -1,5 +1,5 @@
 import { baseLanguage, endpoints, type Message, type Translation, type User } from '@live-chat-crm/contract';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import {
   changeMessage,
   loadOlder,
@@ -35,6 +35,10 @@ export function useThread(id: string): OpenThread {
   const thread = useSynced((state) => state.threads[id]);
   const isOutOfSight = useSynced((state) => id in state.outOfSight);
   const entries = useSynced((state) => state.outbox.filter((entry) => entry.conversationId === id));
+  // A conversation that leaves sight and comes back has lost its thread.
+  const isDropped = useSynced((state) => id in state.conversations) && !thread && !load.loading && !load.error;
+  const { reload } = load;
+  useEffect(() => void (isDropped && reload()), [isDropped, reload]);
   const stored = thread?.messages;
   const queued = useMemo(() => entries.map((entry) => queuedMessage(entry, me)), [entries, me]);
   const messages = useMemo(() => [...(stored ?? []), ...queued], [stored, queued]);

@@ -24,6 +24,7 @@ function startOver(state: SyncState): SyncState {
     subscriptions: {},
     extents: {},
     outOfSight: {},
+    pendingReads: {},
   };
 }
 

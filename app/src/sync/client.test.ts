@@ -42,19 +42,6 @@ describe('a reply that events overtook', () => {
   );
 });
 
-test('a conversation on screen that leaves sight and returns is read again', async () => {
-  const rig = await SyncRig.start({ messages: numbered(1) });
-  rig.client.setOnScreen('chat');
-  await openThread(rig.client.replica, 'chat');
-  rig.server.emit({ type: 'conversation.removed', conversationId: 'chat' });
-  expect(rig.state.outOfSight).toEqual({ chat: true });
-
-  rig.server.messages = numbered(2);
-  rig.server.change('chat', {});
-  await rig.clock.advance();
-  expect([texts(rig), rig.state.outOfSight]).toEqual([['0', '1'], {}]);
-});
-
 test('a deleted tag leaves the conversations that had it', async () => {
   const rig = await SyncRig.start({ tags: [aTag()], conversations: [aConversation({ tagIds: ['tag'] })] });
   rig.server.emit({ type: 'tag.removed', tagId: 'tag' });

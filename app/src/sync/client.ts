@@ -14,7 +14,6 @@ import { noteLook } from './reading';
 import { ignoreFailure } from './records';
 import { Replica } from './replica';
 import { initialState, type Cache, type ConnectionState, type SyncState } from './state';
-import { openThread } from './threads';
 
 const SAVE_DELAY_MS = 1000;
 const RECOUNT_DELAY_MS = 400;
@@ -148,9 +147,8 @@ export class SyncClient {
     const id = state.onScreenId;
     if (id === null) return;
     if (this.inForeground) noteLook(this.replica, this.chores, id);
-
-    const cameBack = state.conversations[id] && (before.threads[id] || !before.conversations[id]);
-    if (cameBack && !state.threads[id]) this.chores.ask(`thread ${id}`, 0, () => openThread(this.replica, id));
+    // The server forgets a viewer who loses sight of the conversation.
+    if (before.outOfSight[id] && !state.outOfSight[id]) this.announceViewing();
   }
 
   private setConnection(connection: ConnectionState): void {

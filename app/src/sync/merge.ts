@@ -17,11 +17,10 @@ export function mergeConversations(state: SyncState, copies: Conversation[]): Sy
 
 /** The thread goes even if sight has come back since `seq`, as it missed the messages in between. */
 export function loseSight(state: SyncState, id: string, seq = Infinity): SyncState {
-  const threads = without(state.threads, id);
-  if ((state.conversations[id]?.revision ?? 0) > seq) return { ...state, threads };
+  const emptied = { ...state, threads: without(state.threads, id), pendingReads: without(state.pendingReads, id) };
+  if ((state.conversations[id]?.revision ?? 0) > seq) return emptied;
   return {
-    ...state,
-    threads,
+    ...emptied,
     conversations: without(state.conversations, id),
     outOfSight: { ...state.outOfSight, [id]: true },
   };

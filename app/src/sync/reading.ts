@@ -1,4 +1,5 @@
 import { answersFor, endpoints } from '@live-chat-crm/contract';
+import { RequestError } from '../api';
 import type { Chores } from './chores';
 import { mergeConversations } from './merge';
 import { without } from './records';
@@ -10,7 +11,9 @@ function forgetLook(state: SyncState, id: string): SyncState {
 }
 
 async function reportLook(replica: Replica, id: string): Promise<void> {
-  const { conversations, pendingReads } = replica.state;
+  const { conversations, pendingReads, connection, onScreenId } = replica.state;
+  // Only after the replay is it known whether more has come.
+  if (connection !== 'live' && id !== onScreenId) throw new RequestError(0);
   // If more has come since the look, the count must stand: the server can only clear all of it.
   if (!conversations[id] || conversations[id].unreadCount !== pendingReads[id]) {
     return replica.update((state) => forgetLook(state, id));

@@ -1,6 +1,6 @@
 import { LIMITS, type InboxTab } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTabCounts } from '../../store';
 import { space } from '../../theme';
 import { Chip, SearchField, SegmentedTabs } from '../../ui';
@@ -29,11 +29,17 @@ export function InboxControls({ view, tabs, choose }: InboxChoices): ReactElemen
           style={styles.tabs}
         />
       )}
-      <View style={styles.filters}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bleed}
+        contentContainerStyle={styles.filters}
+      >
         <ChannelChoice chosen={view.channels} onChange={(channels) => choose({ channels })} />
         <Chip title="Unread" selected={view.unread} onPress={() => choose({ unread: !view.unread })} />
         <Chip title="Closed" selected={view.closed} onPress={() => choose({ closed: !view.closed })} />
-      </View>
+      </ScrollView>
     </View>
   );
 }
@@ -41,5 +47,6 @@ export function InboxControls({ view, tabs, choose }: InboxChoices): ReactElemen
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.md },
   tabs: { marginTop: space.sm },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingVertical: space.xxs },
+  bleed: { marginHorizontal: -space.md },
+  filters: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xxs },
 });

@@ -2,7 +2,7 @@ import type { Conversation } from '@live-chat-crm/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { explain } from '../../api';
 import { useInbox, useIsOffline, type InboxList } from '../../store';
 import { space, themedStyles, usePalette } from '../../theme';
@@ -18,6 +18,8 @@ interface Props extends InboxChoices {
 
 // Holding the top row in place would hide a conversation that jumps above it.
 const NO_ANCHORING = { disabled: true };
+// A browser would also blur the search field when typing scrolls the list back to its top.
+const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 const idOf = ({ id }: Conversation): string => id;
 const renderRow = ({ item }: { item: Conversation }): ReactElement => <InboxRow conversation={item} />;
 
@@ -57,7 +59,7 @@ export function InboxRows({ refreshing, onRefresh, ...choices }: Props): ReactEl
         maintainVisibleContentPosition={NO_ANCHORING}
         onEndReached={inbox.hasMore ? inbox.more.load : undefined}
         onEndReachedThreshold={1.5}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
         ListFooterComponent={<ListEnd {...inbox} />}

@@ -59,7 +59,11 @@ export function RowFace(props: RowFacts & { conversation: Conversation }): React
           {assignee && <UserAvatar user={assignee} size={22} />}
         </View>
 
-        <TagLine tags={tags} />
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            <TagLine tags={tags} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -69,6 +73,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 14, paddingHorizontal: space.md, paddingVertical: 10 },
   lines: { flex: 1, gap: 1 },
   line: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  tags: { marginTop: space.xxs },
   wrapping: { flexWrap: 'wrap', rowGap: 2 },
   // A right-to-left text still starts at the avatar, so that the column stays straight.
   stretch: { flex: 1, textAlign: 'left' },
