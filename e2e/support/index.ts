@@ -4,6 +4,7 @@ import type { TestServer, TestServerOptions } from '../../server/src/testing/tes
 import { withWebServer } from './webServer';
 
 export * from './app';
+export * from './conversation';
 export { expect };
 
 interface Fixtures {

@@ -30,7 +30,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   const { isNote, text, image, limit } = composition;
   const blocked = rule.blocked && !isNote;
-  const replyPrompt = blocked ? 'You can still add a note' : `Reply on ${CHANNEL_NAMES[channelType]}`;
+  const replyPrompt = blocked ? 'Tap Note to write to your team' : `Reply on ${CHANNEL_NAMES[channelType]}`;
 
   function send(): void {
     if (blocked || !composition.isReady) return;

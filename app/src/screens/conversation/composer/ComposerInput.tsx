@@ -44,8 +44,9 @@ const styles = StyleSheet.create({
     minHeight: TAP_SIZE,
     maxHeight: 140,
     paddingHorizontal: 14,
-    paddingTop: 14,
+    paddingTop: space.md,
     paddingBottom: space.xxs,
+    lineHeight: 21,
     textAlignVertical: 'top',
   },
 });

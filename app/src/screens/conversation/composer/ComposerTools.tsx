@@ -52,7 +52,7 @@ export function ComposerTools({ composition, rewrites, blocked, onSend, onStartN
         />
       </View>
       <IconButton
-        icon={isNote ? Lock : ArrowUp}
+        icon={ArrowUp}
         label={isNote ? 'Add note' : 'Send'}
         size={40}
         fill={isNote ? 'warningText' : 'accent'}

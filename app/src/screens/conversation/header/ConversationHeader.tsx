@@ -6,7 +6,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactAvatar } from '../../../components/ContactAvatar';
-import { changeConversation, useViewers } from '../../../store';
+import { changeConversation, useChannels, useViewers } from '../../../store';
 import { space } from '../../../theme';
 import { Header, Icon, Tappable, Text } from '../../../ui';
 import { reportAs } from '../feedback';
@@ -21,10 +21,13 @@ function describeViewers([first, ...others]: User[]): string | undefined {
 }
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactElement {
-  const { contactId, contactName, channelType, status } = conversation;
+  const { contactId, contactName, channelId, channelType, status } = conversation;
   const navigation = useNavigation();
   const viewers = describeViewers(useViewers());
-  const channel = CHANNEL_NAMES[channelType] + (status === 'closed' ? ' · Closed' : '');
+  // A business with two numbers or pages needs to know on which of them this is.
+  const siblings = useChannels().filter(({ type }) => type === channelType);
+  const label = siblings.length > 1 && siblings.find(({ id }) => id === channelId)?.label;
+  const channel = [status === 'closed' && 'Closed', CHANNEL_NAMES[channelType], label].filter(Boolean).join(' · ');
 
   return (
     <Header

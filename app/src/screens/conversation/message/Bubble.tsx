@@ -1,6 +1,6 @@
 import type { Message } from '@live-chat-crm/contract';
+import Bot from 'lucide-react-native/icons/bot';
 import Lock from 'lucide-react-native/icons/lock';
-import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { tapHaptic } from '../../../native/haptics';
@@ -43,7 +43,7 @@ export function Bubble({ message }: { message: Message }): ReactElement {
         {attachment && <AttachmentView message={message} attachment={attachment} />}
         {unsent && (
           <Text color={voice.faint} style={styles.unsent}>
-            The customer unsent this message
+            {text}
           </Text>
         )}
         {hasText && <MessageText text={text} voice={voice} />}
@@ -65,7 +65,7 @@ function Byline({ message }: { message: Message }): ReactElement {
   const byBot = message.direction === 'bot';
   return (
     <View style={styles.byline}>
-      <Icon icon={byBot ? Workflow : Lock} size={12} color={faint} />
+      <Icon icon={byBot ? Bot : Lock} size={13} color={faint} />
       <Text variant="time" weight="700" color={faint} numberOfLines={1} style={styles.shrinking}>
         {byBot ? ['Smart Flow', message.senderName].filter(Boolean).join(' · ') : 'Private note'}
       </Text>

@@ -9,9 +9,9 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { clockTime } from '../../../lib/time';
-import { space } from '../../../theme';
+import { radii, space, themedStyles } from '../../../theme';
 import { Icon, Text } from '../../../ui';
 
 const GLYPHS: Partial<Record<Note['kind'], LucideIcon>> = {
@@ -25,10 +25,11 @@ const GLYPHS: Partial<Record<Note['kind'], LucideIcon>> = {
 };
 
 export function SystemNote({ message: { note, text, createdAt } }: { message: Message }): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <View style={styles.pill}>
       <Icon icon={(note && GLYPHS[note.kind]) ?? Info} size={13} color="faintText" />
-      <Text variant="hint" weight="500" color="secondText" centered style={styles.text}>
+      <Text variant="hint" weight="500" color="secondText" style={styles.text}>
         {/* The stored text gives the time in UTC. */}
         {note?.kind === 'paused' ? `Automation paused until ${clockTime(note.until)}` : text}
       </Text>
@@ -41,7 +42,17 @@ export function SystemNote({ message: { note, text, createdAt } }: { message: Me
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xxs },
+const useStyles = themedStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.card,
+  },
   text: { flexShrink: 1 },
-});
+}));

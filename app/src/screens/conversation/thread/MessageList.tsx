@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import type { OpenThread } from '../../../store';
 import { space, TAP_SIZE, usePalette } from '../../../theme';
@@ -7,12 +7,10 @@ import { Button } from '../../../ui';
 import { MessageRow } from '../message/MessageRow';
 import { DayDivider, UnreadDivider } from './Dividers';
 import { JumpButton } from './JumpButton';
-import { UNREAD_DIVIDER, withDividers, type ThreadItem } from './threadItems';
-import { useFollowNewest } from './useFollowNewest';
+import { withDividers, type ThreadItem } from './threadItems';
+import { useThreadScroll } from './useThreadScroll';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
-/** This many rows under the "New messages" line fit on a phone. With more, the thread opens at the line. */
-const ROWS_IN_VIEW = 5;
 /** In a browser, "on-drag" blurs the field at every scroll, also the one that follows a send. */
 const DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag', default: 'none' } as const);
 
@@ -29,16 +27,10 @@ function renderItem({ item }: ListRenderItemInfo<ThreadItem>): ReactElement {
   return item.divider === 'day' ? <DayDivider time={item.time} /> : <UnreadDivider />;
 }
 
-function openingIndex(items: ThreadItem[]): number | undefined {
-  const index = items.indexOf(UNREAD_DIVIDER);
-  return index >= 0 && items.length - 1 - index > ROWS_IN_VIEW ? index : undefined;
-}
-
 export function MessageList({ thread, firstUnreadId }: { thread: OpenThread; firstUnreadId?: string }): ReactElement {
   const { messages, hasOlder, older } = thread;
   const items = useMemo(() => withDividers(messages, hasOlder, firstUnreadId), [messages, hasOlder, firstUnreadId]);
-  const [opensAt] = useState(() => openingIndex(items));
-  const { list, isAway, missed, jump, onScroll, onResize } = useFollowNewest(messages, opensAt === undefined);
+  const { list, opensAt, isAway, missed, jump, onLoad, onScroll, onResize } = useThreadScroll(messages, items);
 
   return (
     <View testID="thread" style={styles.frame} onLayout={onResize}>
@@ -52,6 +44,7 @@ export function MessageList({ thread, firstUnreadId }: { thread: OpenThread; fir
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={hasOlder ? older.load : undefined}
         onStartReachedThreshold={1}
+        onLoad={onLoad}
         onScroll={onScroll}
         onContentSizeChange={onResize}
         keyboardDismissMode={DISMISS_MODE}

@@ -4,7 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { space, themedStyles, usePalette } from '../../../theme';
-import { Icon, Tappable, Text } from '../../../ui';
+import { Button, Icon, Tappable, Text } from '../../../ui';
 import { MessageFacts } from '../message/MessageFacts';
 import { MessageText } from '../message/MessageText';
 import { useOpenOverlay } from '../message/overlayContext';
@@ -52,26 +52,28 @@ function Result({ message, translation }: { message: Message; translation: Trans
   const { text, sourceLang, alreadyInLanguage } = translation;
   const source = LANGUAGE_NAMES[sourceLang];
   const origin = source ? `Translated from ${source}` : 'Translated';
-  const title = alreadyInLanguage ? 'Translate anyway' : origin;
+  const correct = (): void => openOverlay('language', message.id);
 
+  if (alreadyInLanguage) {
+    return (
+      <View style={styles.result}>
+        <Text color="secondText" role="status">
+          Already in your language
+        </Text>
+        <Button title="Translate anyway" variant="soft" size="small" onPress={correct} style={styles.anyway} />
+      </View>
+    );
+  }
   return (
     <View style={styles.result}>
-      <Tappable
-        label={alreadyInLanguage ? title : `${title}, change language`}
-        onPress={() => openOverlay('language', message.id)}
-        style={styles.inline}
-      >
+      <Tappable label={`${origin}, change language`} onPress={correct} style={styles.inline}>
         <Text variant="time" weight="600" color="faintText" style={styles.shrinking}>
-          {title}
+          {origin}
         </Text>
         <Icon icon={ChevronDown} size={13} color="faintText" />
       </Tappable>
       <View aria-live="polite">
-        {alreadyInLanguage ? (
-          <Text color="secondText">Already in your language</Text>
-        ) : (
-          <MessageText text={text} voice={voiceOf(message)} />
-        )}
+        <MessageText text={text} voice={voiceOf(message)} />
       </View>
     </View>
   );
@@ -88,6 +90,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     marginVertical: -space.md,
   },
+  anyway: { alignSelf: 'flex-start', marginBottom: space.sm },
   shrinking: { flexShrink: 1 },
   result: { marginTop: space.xxs, paddingTop: space.xs, borderTopWidth: 1, borderColor: colors.cardBorder },
 }));
