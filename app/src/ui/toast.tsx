@@ -68,7 +68,11 @@ function ToastBody({ title, detail, tone, action }: Content): ReactElement {
 }
 
 // The library only slides a finished toast off screen, where a screen reader or the Tab key would still find it.
-const LAYOUTS: ToastConfig = { card: ({ isVisible, props }) => (isVisible ? <ToastBody {...props} /> : null) };
+const LAYOUTS: ToastConfig = {
+  card: ({ isVisible, props }) => (isVisible ? <ToastBody {...props} /> : null),
+  // Drawn off screen until the first toast, and wider than a small phone.
+  success: () => null,
+};
 
 /** A toast shown in a sheet moves to the host underneath when that sheet closes. */
 function handOver(): void {
