@@ -6,8 +6,8 @@ import type { Tx } from '../db/tx';
 import { ApiError, invalid, parseInput } from '../http/apiError';
 import type { Services } from '../services';
 import { changeChannel, insertChannel, reportHealth } from './channelRecords';
-import { toProviderError, withDeadline } from './faults';
-import type { Link, Transport } from './transport';
+import { askProvider } from './faults';
+import { ProviderError, type Link, type Transport } from './transport';
 
 const CHECK_TIMEOUT_MS = 10 * SECOND;
 
@@ -99,13 +99,15 @@ export async function editChannel(
 
 /** Asks the provider whether the settings work, and stores the answer as the channel's status. */
 export async function checkChannel(services: Services, link: Link, stopping?: AbortSignal): Promise<void> {
-  const problem = await withDeadline(
-    async (signal) => link.transport.check?.(link, services, signal),
-    CHECK_TIMEOUT_MS,
-    stopping,
-  ).then(
-    () => null,
-    (error: unknown) => toProviderError(error).message,
-  );
-  if (!stopping?.aborted) await reportHealth(services, link, problem);
+  const check = async (signal: AbortSignal): Promise<void> => link.transport.check?.(link, services, signal);
+  const outcome = await askProvider(link, check, CHECK_TIMEOUT_MS, stopping);
+  if (!stopping?.aborted) await reportHealth(services, link, outcome instanceof ProviderError ? outcome.message : null);
+}
+
+/** Tells the provider that a channel is gone. Its credentials are erased already, whether or not this works. */
+export async function releaseChannel(services: Services, link: Link): Promise<void> {
+  const release = async (signal: AbortSignal): Promise<void> => link.transport.release?.(link, services, signal);
+  const outcome = await askProvider(link, release, CHECK_TIMEOUT_MS);
+  if (outcome instanceof ProviderError)
+    services.log.warn({ channelId: link.id, reason: outcome.message }, 'A provider was not told of a disconnection');
 }

@@ -9,7 +9,7 @@ import { conversationsOfContact, toConversation } from '../inbox/conversations';
 import { recordFrames } from '../realtime/frameSource';
 import type { Feature, Services } from '../services';
 import { changeChannel, requireChannel, toChannel } from './channelRecords';
-import { checkChannel, createChannel, editChannel } from './channelSetup';
+import { checkChannel, createChannel, editChannel, releaseChannel } from './channelSetup';
 import { ChannelSupervisor } from './channelSupervisor';
 import { linksThatReach, startConversation } from './firstContact';
 
@@ -60,11 +60,14 @@ function settingsRoutes(router: Router, services: Services): void {
     saveAndCheck(caller, async (tx) => editChannel(services, tx, await stored(tx, params.id), body)),
   );
   router.handle(endpoints.testChannel, ({ caller, params }) => saveAndCheck(caller, (tx) => stored(tx, params.id)));
-  router.handle(endpoints.disconnectChannel, ({ caller, params }) =>
-    saveAndCheck(caller, async (tx) =>
+  router.handle(endpoints.disconnectChannel, async ({ caller, params }) => {
+    const { link } = channels.open(await requireChannel(database.read, caller.workspaceId, params.id));
+    const channel = await saveAndCheck(caller, async (tx) =>
       changeChannel(tx, await stored(tx, params.id), { sealedSettings: null, lastError: null }),
-    ),
-  );
+    );
+    if (link) await releaseChannel(services, link);
+    return channel;
+  });
 }
 
 function firstContactRoutes(router: Router, services: Services): void {

@@ -1,10 +1,12 @@
 import { storableText } from '@live-chat-crm/contract';
 import { MINUTE, SECOND } from '../clock';
 import { BodyTooLargeError, PrivateAddressError, UnreachableError } from '../http/network';
-import { ProviderError } from './transport';
+import { ProviderError, type Link } from './transport';
 
 export const PROVIDER_TIMEOUT_MS = 20 * SECOND;
 const REASON_CHARACTERS = 300;
+/** A shorter one could be part of any word. */
+const SHORTEST_HIDDEN_SECRET = 6;
 
 export function toProviderError(error: unknown): ProviderError {
   if (error instanceof ProviderError) return error;
@@ -25,18 +27,33 @@ export function backoffMs(failedAttempts: number): number {
   return Math.min(SECOND * 2 ** failedAttempts, MINUTE);
 }
 
-/** Runs a call to a provider, which is aborted when it takes too long or when `stopping` is. */
-export async function withDeadline<Result>(
+/** A provider may quote the credentials that it refuses. */
+function withoutSecrets({ transport, settings }: Link, fault: ProviderError): ProviderError {
+  let { message } = fault;
+  for (const { key, kind } of transport.fields) {
+    const value = (settings as Record<string, unknown>)[key];
+    if (kind === 'secret' && typeof value === 'string' && value.length >= SHORTEST_HIDDEN_SECRET)
+      message = message.replaceAll(value, '[hidden]');
+  }
+  return new ProviderError(fault.kind, message, fault.retryAfterMs);
+}
+
+/** Runs a call to a provider, aborts it when it takes too long or when `stopping` is, and returns its failure. */
+export async function askProvider<Result>(
+  link: Link,
   call: (signal: AbortSignal) => Promise<Result>,
   timeoutMs: number,
   stopping?: AbortSignal,
-): Promise<Result> {
+): Promise<Result | ProviderError> {
+  if (stopping?.aborted) return new ProviderError('temporary', 'The channel is stopping');
   const deadline = new AbortController();
   const abort = (): void => deadline.abort();
   const timer = setTimeout(abort, timeoutMs);
   stopping?.addEventListener('abort', abort);
   try {
     return await call(deadline.signal);
+  } catch (error) {
+    return withoutSecrets(link, toProviderError(error));
   } finally {
     clearTimeout(timer);
     stopping?.removeEventListener('abort', abort);

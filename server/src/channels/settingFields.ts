@@ -8,6 +8,3 @@ export function secretSetting(label: string): z.ZodString {
     `${label} can hold only plain Latin letters, digits and punctuation`,
   );
 }
-
-/** An id from a provider. Longer ones than any provider gives would not fit an index. */
-export const providerIdField = z.union([z.string(), z.int().transform(String)]).pipe(requiredText('The id', 512));

@@ -7,6 +7,7 @@ import type { InboxChannel } from '../inbox/conversations';
 import type { ImageLimits } from '../media/images';
 import type { ReadyAttachment } from '../media/mediaStore';
 import type { Services } from '../services';
+import type { IdentityUpdate, MessageUpdate } from './inbound/updates';
 
 /** A connected channel, with its settings decrypted. */
 export interface Link<Settings = unknown> extends InboxChannel {
@@ -39,6 +40,8 @@ export interface OutboundPart {
   ref: string;
   to: string;
   text: string;
+  /** The text of all the message's parts. */
+  wholeText: string;
   image: (ReadyAttachment & { url: string }) | null;
   fromBot: boolean;
   lastInboundAt: number | null;
@@ -77,6 +80,10 @@ export interface Transport<Settings = unknown> {
   checkIsProof: boolean;
   /** Must not throw or wait: a poller or a bind starts in the background, and mends itself. */
   connect(link: Link<Settings>, services: Services): Connection;
+  /** Undoes what it set up at the provider. Called once, when an admin disconnects the channel. */
+  release?(link: Link<Settings>, services: Services, signal: AbortSignal): Promise<void>;
+  /** For providers whose ids can pass from one person to another: says who an update is really about. */
+  identify?(tx: Tx, link: Link<Settings>, update: MessageUpdate | IdentityUpdate): Promise<Sender>;
   /** Runs in the transaction that records a part as sent. */
   onSent?(tx: Tx, conversationId: string): void;
   fetchMedia?(link: Link<Settings>, ref: string, services: Services, signal: AbortSignal): Promise<DownloadedMedia>;

@@ -33,7 +33,7 @@ export async function findByIds(
   return { conversation, unknownIds };
 }
 
-async function addIds({ db }: Tx, { id, channelId }: ConversationRow, ids: string[]): Promise<void> {
+export async function addIds({ db }: Tx, { id, channelId }: ConversationRow, ids: string[]): Promise<void> {
   if (ids.length > 0)
     await db
       .insertInto('identities')

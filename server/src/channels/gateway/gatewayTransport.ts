@@ -2,6 +2,8 @@ import { CHANNEL_TYPES, LIMITS } from '@live-chat-crm/contract';
 import { z } from 'zod';
 import { DAY, SECOND } from '../../clock';
 import { PrivateAddressError, readBody } from '../../http/network';
+import { parseJson } from '../payloads';
+import { faultOfStatus } from '../providerHttp';
 import { secretSetting } from '../settingFields';
 import { ProviderError, type Link, type OutboundPart, type Transport } from '../transport';
 import type { Services } from '../../services';
@@ -21,13 +23,7 @@ const settingsSchema = z.object({
 });
 export type GatewaySettings = z.infer<typeof settingsSchema>;
 
-function readReason(body: Buffer): string | undefined {
-  try {
-    return z.object({ reason: z.string().min(1) }).parse(JSON.parse(body.toString())).reason;
-  } catch {
-    return undefined;
-  }
-}
+const refusalSchema = z.object({ reason: z.string().min(1) });
 
 async function post(
   { settings }: Link<GatewaySettings>,
@@ -47,10 +43,9 @@ async function post(
   if (response.ok) return null;
 
   const { status, headers } = response;
-  const reason = readReason(body) ?? `The gateway answered ${status}`;
-  if (status === 429 || status >= 500)
-    throw new ProviderError('temporary', reason, Math.min(Number(headers.get('retry-after')) || 0, 60) * SECOND);
-  throw new ProviderError(status === 401 ? 'credentials' : 'permanent', reason);
+  const reason = refusalSchema.safeParse(parseJson(body)).data?.reason ?? `The gateway answered ${status}`;
+  const waitMs = Math.min(Number(headers.get('retry-after')) || 0, 60) * SECOND;
+  throw new ProviderError(faultOfStatus(status), reason, waitMs);
 }
 
 /** Bridges any other provider, over plain HTTP in both directions. */

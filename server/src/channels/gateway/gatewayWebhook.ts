@@ -10,15 +10,15 @@ import { phoneIdentity } from '../firstContact';
 import { ingest } from '../inbound/ingest';
 import type { InboundUpdate } from '../inbound/updates';
 import { partRef } from '../outbound/parts';
-import { providerIdField } from '../settingFields';
+import { addressField, messageIdField } from '../payloads';
 import type { Transport } from '../transport';
 import type { GatewaySettings } from './gatewayTransport';
 
 const INBOUND_TEXT = 65_536;
 
 const messageSchema = z.object({
-  id: providerIdField,
-  from: z.object({ id: providerIdField, name: z.string().nullish(), phone: z.string().max(100).nullish() }),
+  id: messageIdField,
+  from: z.object({ id: addressField, name: z.string().nullish(), phone: z.string().max(100).nullish() }),
   text: z.string().max(INBOUND_TEXT, `A message can have at most ${INBOUND_TEXT} characters`),
   sentAt: z.iso
     .datetime({ offset: true, error: 'Use an ISO 8601 time with its zone, such as 2027-01-31T10:00:00Z' })

@@ -1,5 +1,6 @@
 import { storableText } from '@live-chat-crm/contract';
 import { DAY, MINUTE, SECOND } from '../../clock';
+import type { Sender } from '../../contacts/senderContact';
 import type { Tx } from '../../db/tx';
 import { findByIds, placeSender } from '../../inbox/identities';
 import { changeMessage } from '../../inbox/messages';
@@ -9,13 +10,17 @@ import type { Link } from '../transport';
 import { addJob, takeHeldUpdates } from './jobs';
 import { applyReceipt, applyWatermark, findOwnPart } from './receipts';
 import { findPieces, storeMessage } from './storeMessage';
-import type { Amendment, InboundUpdate, MessageUpdate } from './updates';
+import type { Amendment, IdentityUpdate, InboundUpdate, MessageUpdate } from './updates';
 
 /** How long each kind of update waits for its message. Providers redeliver a message for up to a week. */
 const HOLD_MS = { echo: 2 * SECOND, receipt: 10 * MINUTE, amendment: 7 * DAY };
 
 function hold(tx: Tx, link: Link, update: InboundUpdate, awaitedId: string, ms: number): Promise<void> {
   return addJob(tx, link.id, { type: 'held', update }, { awaitedId, ms });
+}
+
+async function identify(tx: Tx, link: Link, update: MessageUpdate | IdentityUpdate): Promise<Sender> {
+  return link.transport.identify?.(tx, link, update) ?? update.customer;
 }
 
 async function isSendUnderWay(tx: Tx, link: Link, { customer }: MessageUpdate): Promise<boolean> {
@@ -40,7 +45,7 @@ async function applyMessage(services: Services, tx: Tx, link: Link, update: Mess
     if (providerId !== null && (await isSendUnderWay(tx, link, update)))
       return hold(tx, link, update, providerId, HOLD_MS.echo);
   }
-  await storeMessage(services, tx, link, update);
+  await storeMessage(services, tx, link, { ...update, customer: await identify(tx, link, update) });
   if (providerId !== null) await applyHeldUpdates(services, tx, link, providerId);
 }
 
@@ -49,7 +54,11 @@ async function applyAmendment(services: Services, tx: Tx, link: Link, update: Am
   const message = pieces[0] ?? (await findOwnPart(tx, link.id, update))?.message;
   if (!message) return hold(tx, link, update, update.providerId, HOLD_MS.amendment);
 
-  if (update.type === 'edit') return editMessage(tx, message, update.text, update.editedAt);
+  if (update.type === 'edit') {
+    // A caption can be removed; an edit that would leave nothing at all is one that we could not read.
+    if (update.text.trim() || message.attachment) await editMessage(tx, message, update.text, update.editedAt);
+    return;
+  }
   if (update.type === 'unsend') {
     for (const piece of pieces.length > 0 ? pieces : [message]) await unsendMessage(services, tx, piece);
     return;
@@ -73,10 +82,11 @@ export async function applyUpdate(services: Services, tx: Tx, link: Link, update
       const { conversation } = await findByIds(tx, link.id, update.customerIds);
       return conversation && applyWatermark(services, tx, conversation.id, update.time);
     }
-    case 'identity':
-      if ((await findByIds(tx, link.id, update.customer.ids)).conversation)
-        await placeSender(tx, link, update.customer);
+    case 'identity': {
+      const customer = await identify(tx, link, update);
+      if ((await findByIds(tx, link.id, customer.ids)).conversation) await placeSender(tx, link, customer);
       return;
+    }
     default:
       return applyAmendment(services, tx, link, update);
   }

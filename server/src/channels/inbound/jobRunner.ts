@@ -10,14 +10,12 @@ import { describeImage } from '../../media/images';
 import type { FileFacts } from '../../media/mediaStore';
 import type { Services } from '../../services';
 import { Worker } from '../../worker';
-import { backoffMs, PROVIDER_TIMEOUT_MS, toProviderError, withDeadline } from '../faults';
+import { askProvider, backoffMs, PROVIDER_TIMEOUT_MS } from '../faults';
 import { ProviderError, type DownloadedMedia, type Link } from '../transport';
 import { applyUpdate } from './ingest';
 import type { Task } from './jobs';
 import type { RemoteMedia } from './updates';
 
-/** The largest file that a transport should download. */
-export const INBOUND_MEDIA_BYTES = 100 * 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE;
 const JOBS_AT_ONCE = 4;
 /** About an hour, with the backoff. */
@@ -93,7 +91,10 @@ export class JobRunner {
 
   private async run(link: Link, job: ChannelJobRow): Promise<void> {
     const task = JSON.parse(job.task) as Task;
-    const outcome = await this.perform(link, task).catch(toProviderError);
+    const outcome = await this.perform(link, task).catch((err: unknown) => {
+      this.services.log.error({ err }, 'A channel job could not store its result');
+      return new ProviderError('temporary', 'The result could not be stored');
+    });
     if (this.aborted.aborted) return;
     await this.services.database.write(link.workspaceId, async (tx) => {
       if (
@@ -116,21 +117,23 @@ export class JobRunner {
     });
   }
 
-  private async perform(link: Link, task: Task): Promise<Finish> {
+  private async perform(link: Link, task: Task): Promise<Finish | ProviderError> {
     if (task.type === 'media') return this.download(link, task.messageId, task.media);
     if (task.type === 'profile') return this.lookUpProfile(link, task.conversationId);
     // An echo that was not ours is a message in its own right; anything else has waited in vain.
     return async (tx) => task.update.type === 'message' && applyUpdate(this.services, tx, link, task.update);
   }
 
-  private async download(link: Link, messageId: string, remote: RemoteMedia): Promise<Finish> {
+  private async download(link: Link, messageId: string, remote: RemoteMedia): Promise<Finish | ProviderError> {
     const { media } = this.services;
-    const file = await withDeadline(
+    const file = await askProvider(
+      link,
       async (signal) => link.transport.fetchMedia?.(link, remote.ref, this.services, signal),
       DOWNLOAD_TIMEOUT_MS,
       this.aborted,
     );
-    if (!file) throw new ProviderError('permanent', 'This channel cannot fetch files');
+    if (file instanceof ProviderError) return file;
+    if (!file) return new ProviderError('permanent', 'This channel cannot fetch files');
     const upload = await media.store(link, file.bytes, await describeDownload(remote, file));
     return async (tx) => {
       await setAttachment(tx, messageId, ({ name }) => ({ ...upload.attachment, name }));
@@ -138,13 +141,15 @@ export class JobRunner {
     };
   }
 
-  private async lookUpProfile(link: Link, conversationId: string): Promise<Finish> {
+  private async lookUpProfile(link: Link, conversationId: string): Promise<Finish | ProviderError> {
     const { address } = await readConversation(this.services.database.read, conversationId);
-    const profile = await withDeadline(
+    const profile = await askProvider(
+      link,
       async (signal) => link.transport.fetchProfile?.(link, address, this.services, signal),
       PROVIDER_TIMEOUT_MS,
       this.aborted,
     );
+    if (profile instanceof ProviderError) return profile;
     return async (tx) =>
       learnFromSender(tx, await readConversation(tx.db, conversationId), { ...profile, ids: [], address });
   }

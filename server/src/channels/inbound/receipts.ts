@@ -34,8 +34,9 @@ export async function findOwnPart(
 
   const stored = parts.where('messageId', '=', message.id).where('partIndex', '=', named.index);
   const part = await stored.executeTakeFirst();
-  // It is about an earlier attempt, which a person has since sent again.
-  if (part?.providerId && providerId) return undefined;
+  // It is about an earlier attempt, which a person has since sent or queued again.
+  const isUntried = message.status === 'sending' && message.claimedAt === null && message.attempts === 0;
+  if (providerId && (part?.providerId || isUntried)) return undefined;
   await recordPart(tx, message, named.index, providerId);
   return { message, part: await stored.executeTakeFirstOrThrow() };
 }

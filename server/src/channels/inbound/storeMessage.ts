@@ -8,6 +8,8 @@ import type { Link } from '../transport';
 import { addJob } from './jobs';
 import type { MessageUpdate, RemoteMedia } from './updates';
 
+/** More than any provider lets one message carry. */
+const MOST_FILES = 100;
 const PLACEHOLDER_TEXT = '[A message of a kind that cannot be shown]';
 
 /** A provider's message with several files is stored as several, of which the first has the provider's own id. */
@@ -38,7 +40,7 @@ function toAttachment(media: RemoteMedia | Upload): Attachment {
 /** Stores a message that is not a repeat, and queues the fetching of its files and its sender's name. */
 export async function storeMessage(services: Services, tx: Tx, link: Link, update: MessageUpdate): Promise<void> {
   const receive = update.echo ? receiveEcho : receiveMessage;
-  const files = update.media?.length ? update.media : [undefined];
+  const files = update.media?.length ? update.media.slice(0, MOST_FILES) : [undefined];
   for (const [index, media] of files.entries()) {
     const text = index === 0 ? update.text : '';
     const { message, conversation, isNewConversation } = await receive(services, tx, link, {

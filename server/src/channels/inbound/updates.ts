@@ -31,6 +31,17 @@ export interface MessageUpdate {
   echo?: Pick<PartPointer, 'ref'>;
 }
 
+/** What a message says. */
+export type Content = Pick<MessageUpdate, 'text' | 'media'>;
+
+/** A known customer has new ids, a new address or a new profile. It never creates a conversation. */
+export interface IdentityUpdate {
+  type: 'identity';
+  /** One of its ids must be known already, unless the transport's `identify` finds it by `formerIds`. */
+  customer: Sender;
+  formerIds?: string[];
+}
+
 export type ReceiptUpdate = PartPointer & { type: 'receipt'; status: 'sent' | 'delivered' | 'failed'; reason?: string };
 
 export type Amendment = { providerId: string } & (
@@ -46,5 +57,4 @@ export type InboundUpdate =
   | Amendment
   /** Everything sent to the customer up to `time` has been delivered. */
   | { type: 'watermark'; customerIds: string[]; time: number }
-  /** A known customer has new ids, a new address or a new profile. Their old id is among `customer.ids`. */
-  | { type: 'identity'; customer: Sender };
+  | IdentityUpdate;

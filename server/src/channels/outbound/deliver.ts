@@ -6,7 +6,7 @@ import { findMessage, storedFileOf } from '../../inbox/messages';
 import { fitImage } from '../../media/images';
 import type { Services } from '../../services';
 import { reportHealth } from '../channelRecords';
-import { PROVIDER_TIMEOUT_MS, toProviderError, withDeadline } from '../faults';
+import { askProvider, PROVIDER_TIMEOUT_MS } from '../faults';
 import { applyHeldUpdates } from '../inbound/ingest';
 import { ProviderError, type OutboundPart } from '../transport';
 import { claimPart, readParts, recordFailure, recordPart, settleMessage } from './outbox';
@@ -107,13 +107,12 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
       ref: partRef(message.id, index),
       to,
       text,
+      wholeText: plan.map((planned) => planned.text).join(''),
       image,
       fromBot: message.direction === 'bot',
       lastInboundAt,
     };
-    const outcome = await withDeadline((signal) => connection.send(part, signal), PROVIDER_TIMEOUT_MS, aborted).catch(
-      toProviderError,
-    );
+    const outcome = await askProvider(link, (signal) => connection.send(part, signal), PROVIDER_TIMEOUT_MS, aborted);
     if (outcome instanceof ProviderError) return recordFault(errand, message.id, index, outcome);
     await storeOutcome(errand, message.id, (tx, stored) => recordSent(errand, tx, stored, index, outcome));
   }
