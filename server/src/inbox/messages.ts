@@ -31,6 +31,10 @@ export function attachmentOf(row: Pick<MessageRow, 'attachment'>): Attachment | 
   return row.attachment ? (JSON.parse(row.attachment) as Attachment) : null;
 }
 
+export function translationsOf(row: MessageRow): Record<string, string> {
+  return row.translations ? (JSON.parse(row.translations) as Record<string, string>) : {};
+}
+
 export function storedFileOf(row: MessageRow): ReadyAttachment | null {
   return row.mediaHash ? (attachmentOf(row) as ReadyAttachment) : null;
 }
@@ -49,7 +53,7 @@ export function toMessage(media: MediaStore, row: MessageRow): Message {
     status: row.status,
     failureReason: row.failureReason,
     createdAt: isoTime(row.createdAt),
-    translations: row.translations ? (JSON.parse(row.translations) as Record<string, string>) : {},
+    translations: translationsOf(row),
     sourceLang: row.sourceLang,
     note: row.note ? (JSON.parse(row.note) as Note) : null,
     reaction: row.reaction,

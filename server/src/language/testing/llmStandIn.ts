@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
+import type { ServerResponse } from 'node:http';
+import { replyJson, startStandIn } from '../../testing/standIn';
 
 export interface LlmRequest {
   authorization: string | undefined;
@@ -30,16 +28,15 @@ function respond(response: ServerResponse, answer: LlmAnswer) {
   if (typeof answer !== 'string' && 'stall' in answer) return;
   if (typeof answer !== 'string' && 'status' in answer) return void response.writeHead(answer.status).end();
   const message = typeof answer === 'string' ? { content: answer } : { content: null, ...answer };
-  response.writeHead(200, { 'content-type': 'application/json' });
-  response.end(JSON.stringify({ choices: [{ message: { role: 'assistant', ...message }, finish_reason: 'stop' }] }));
+  replyJson(response, 200, { choices: [{ message: { role: 'assistant', ...message }, finish_reason: 'stop' }] });
 }
 
 /** An OpenAI-compatible model server on the loopback interface. */
 export async function startLlmStandIn(script: LlmScript = 'Hello, where is my order?'): Promise<LlmStandIn> {
   const requests: LlmRequest[] = [];
-  const server = createServer(async (incoming, response) => {
+  const server = await startStandIn(async (incoming, bytes, response) => {
     if (incoming.url !== '/v1/chat/completions') return respond(response, { status: 404 });
-    const body = (await json(incoming)) as { model?: string; messages: { content: string }[] };
+    const body = JSON.parse(bytes.toString()) as { model?: string; messages: { content: string }[] };
     const turns = body.messages.map(({ content }) => content);
     const request = {
       authorization: incoming.headers.authorization,
@@ -51,14 +48,10 @@ export async function startLlmStandIn(script: LlmScript = 'Hello, where is my or
     requests.push(request);
     respond(response, typeof script === 'function' ? await script(request) : script);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    url: `${server.url}/v1`,
     requests,
     answerWith: (next) => void (script = next),
-    async close() {
-      server.closeAllConnections();
-      await once(server.close(), 'close');
-    },
+    close: server.close,
   };
 }
