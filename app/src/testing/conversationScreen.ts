@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@live-chat-crm/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import type { FakeServer } from './fakeServer';
 import { aConversation, aMessage } from './records';
@@ -34,10 +34,11 @@ export async function showConversation({ conversation, messages = [{}], records,
 export const composer = () => screen.getByLabelText('Message');
 export const type = (text: string) => fireEvent.changeText(composer(), text);
 export const expectDraft = (text: string) => waitFor(() => expect(composer()).toHaveDisplayValue(text));
-export const expectGone = (text: string | RegExp) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+export const expectGone = (text: string | RegExp) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
 /** An answer that the test gives when it chooses. */

@@ -1,7 +1,8 @@
 import { LANGUAGE_NAMES, type Conversation } from '@live-chat-crm/contract';
 import { useEffect, useRef, useState } from 'react';
-import { RequestError } from '../../../api';
-import { draftReply, recentDialogue, setDraft, translateDraft, useDraft } from '../../../store';
+import { explain, hasStatus } from '../../../api';
+import { draftReply, recentDialogue, setDraft, syncedState, translateDraft, useDraft } from '../../../store';
+import { isOffline } from '../../../sync';
 import { toast } from '../../../ui';
 import { reportAs } from '../feedback';
 import { currentDraft } from './useComposition';
@@ -30,8 +31,9 @@ export interface Rewrites {
 }
 
 function reportNoDraft(error: unknown): void {
-  // With no answer, a time-out cannot be told from a lost connection, so no reason is given.
-  const reason = error instanceof RequestError && error.status > 0 ? error.message : undefined;
+  // No answer on a live connection is a time-out, which "No connection" would misname.
+  const timedOut = hasStatus(error, 0) && !isOffline(syncedState());
+  const reason = timedOut ? 'It took too long. Try again.' : explain(error);
   toast.error(NO_DRAFT, { detail: reason === NO_DRAFT ? undefined : reason });
 }
 

@@ -1,4 +1,4 @@
-import type { Message } from '@live-chat-crm/contract';
+import { fileOnlyText, type Message } from '@live-chat-crm/contract';
 import Bot from 'lucide-react-native/icons/bot';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ export function Bubble({ message }: { message: Message }): ReactElement {
   const openOverlay = useOpenOverlay();
   const voice = voiceOf(message);
   const inbound = direction === 'in';
-  const hasText = text.trim() !== '' && !unsent;
+  const hasText = text.trim() !== '' && !unsent && !(attachment && text === fileOnlyText(attachment));
 
   function showActions(): void {
     tapHaptic();
@@ -47,7 +47,7 @@ export function Bubble({ message }: { message: Message }): ReactElement {
           </Text>
         )}
         {hasText && <MessageText text={text} voice={voice} />}
-        {inbound && hasText ? <TranslatedFooter message={message} /> : <MessageFacts message={message} />}
+        {hasText ? <TranslatedFooter message={message} /> : <MessageFacts message={message} />}
       </Pressable>
       {reaction ? (
         <View accessible role="img" aria-label={`The customer reacted with ${reaction}`} style={styles.reaction}>

@@ -76,20 +76,37 @@ test('an edited message is translated afresh', async () => {
 
 test('the switch translates two at a time, newest first, and then whatever arrives', async () => {
   const server = await showConversation({ messages: FIVE });
-  const { answer, give } = heldBack<void>();
+  const { answer, give } = heldBack<null>();
   const asked = () => server.requestsTo(endpoints.translate).map(({ body }) => body.messageId);
   server.on(endpoints.translate, ({ body }) => answer.then(() => from('es', `English ${body.messageId}`)));
   await screen.findByText('Uno');
   await flipSwitch();
   await waitFor(() => expect(asked()).toEqual(['m4', 'm3']));
 
-  await act(async () => give());
+  await act(async () => give(null));
   await screen.findByText('English m0');
   await act(async () => server.write({ id: 'late' }));
   await screen.findByText('English late');
   expect(asked()).toHaveLength(6);
   await flipSwitch();
   await expectGone('English late');
+});
+
+test("the switch translates the team's replies, but not notes, and passes over the reader's own language", async () => {
+  const server = await showConversation({
+    messages: [
+      { text: 'Su pedido llega mañana', direction: 'out' },
+      { text: 'Este cliente paga tarde', direction: 'system', note: { kind: 'private' } },
+      { text: 'Thanks', sourceLang: 'en' },
+    ],
+  });
+  server.on(endpoints.translate, () => from('es', 'Your order comes tomorrow'));
+  await screen.findByText('Thanks');
+  await flipSwitch();
+  await screen.findByText('Your order comes tomorrow');
+  expect(server.requestsTo(endpoints.translate)).toHaveLength(1);
+  expect(screen.queryByText('Already in your language')).toBeNull();
+  await flipSwitch();
 });
 
 test('when the switch fails on every message, it says so once', async () => {

@@ -1,9 +1,13 @@
-import type { Message, Translation } from '@live-chat-crm/contract';
+import type { Translation } from '@live-chat-crm/contract';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import type { ThreadMessage } from '../../../store';
 import { attemptKey, type Job } from './ThreadTranslator';
 import { useTranslator } from './TranslatorProvider';
 import { useReadingLanguage } from './useReadingLanguage';
+
+/** A customer's short message takes its language from their others. A reply has only itself to go by. */
+const SHORTEST_REPLY = 20;
 
 interface MessageTranslation {
   /** Set while it shows. */
@@ -21,7 +25,12 @@ function heldTranslation({ message, targetLang }: Job): Translation | undefined 
   return text === undefined ? undefined : { text, sourceLang, alreadyInLanguage: text === message.text };
 }
 
-export function useMessageTranslation(message: Message): MessageTranslation {
+/** The switch covers the team's replies too, once the server has them and if they are long enough to place. */
+function isTranslatable({ direction, text, queued }: ThreadMessage): boolean {
+  return direction === 'in' || (direction !== 'system' && !queued && text.length >= SHORTEST_REPLY);
+}
+
+export function useMessageTranslation(message: ThreadMessage): MessageTranslation {
   const translator = useTranslator();
   const targetLang = useReadingLanguage();
   const job = { message, targetLang };
@@ -30,7 +39,7 @@ export function useMessageTranslation(message: Message): MessageTranslation {
   const attempt = useStore(translator.store, (state) => state.attempts[attemptKey(job)]);
 
   const known = heldTranslation(job) ?? (attempt?.status === 'done' ? attempt.translation : undefined);
-  const missing = wanted && !known && !attempt && message.direction === 'in';
+  const missing = wanted && !known && !attempt && isTranslatable(message);
   const working = missing || attempt?.status === 'working';
   // Under the switch, a message in the reader's own language needs no remark.
   const shown = wanted && (choice === true || !known?.alreadyInLanguage) ? known : undefined;
