@@ -33,6 +33,18 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = {
+  image: 'Photo',
+  video: 'Video',
+  audio: 'Audio',
+  file: 'File',
+};
+
+/** The `text` of a customer's message that is only a file, so that every message has something to read. */
+export function fileOnlyText({ kind }: Attachment): string {
+  return `[${ATTACHMENT_LABELS[kind]}]`;
+}
+
 export const messageSchema = z.object({
   id: z.string(),
   conversationId: z.string(),

@@ -1,4 +1,4 @@
-import type { Channel, ChannelType, Role } from '@live-chat-crm/contract';
+import type { Channel, Role } from '@live-chat-crm/contract';
 import { newId } from '../db/ids';
 import type { ChannelRow, Db } from '../db/tables';
 import type { Tx } from '../db/tx';
@@ -50,13 +50,16 @@ function announce(tx: Tx, channelId: string): void {
   tx.signal('channels', channelId);
 }
 
+type NewChannel = Pick<ChannelRow, 'type' | 'label' | 'transport'> & { settings: unknown; account?: string | null };
+
 export async function insertChannel(
   { keyring }: Services,
   tx: Tx,
-  { settings, ...fields }: { type: ChannelType; label: string; transport: string; settings: unknown },
+  { settings, account = null, ...fields }: NewChannel,
 ): Promise<ChannelRow> {
   const row: ChannelRow = {
     ...fields,
+    account,
     id: newId(),
     workspaceId: tx.workspaceId,
     sealedSettings: keyring.seal(JSON.stringify(settings)),

@@ -29,22 +29,18 @@ function parseSettings(transport: Transport, given: Record<string, unknown>): un
 }
 
 /** Two channels on one account would each store every message. */
-async function requireOwnAccount({ channels }: Services, tx: Tx, row: ChannelRow): Promise<void> {
-  const accountOf = (channel: ChannelRow): string | undefined => {
-    const { link } = channels.open(channel);
-    return link?.transport.account?.(link.settings);
-  };
-  const account = accountOf(row);
-  if (account === undefined) return;
-  const others = await tx.db
+async function requireOwnAccount(tx: Tx, row: ChannelRow): Promise<void> {
+  if (row.account === null) return;
+  const twin = await tx.db
     .selectFrom('channels')
-    .selectAll()
+    .select('label')
     .where('workspaceId', '=', tx.workspaceId)
     .where('transport', '=', row.transport)
     .where('type', '=', row.type)
+    .where('account', '=', row.account)
+    .where('sealedSettings', 'is not', null)
     .where('id', '!=', row.id)
-    .execute();
-  const twin = others.find((other) => accountOf(other) === account);
+    .executeTakeFirst();
   if (twin) throw new ApiError('conflict', `This account is already connected, as "${twin.label}"`);
 }
 
@@ -53,10 +49,20 @@ export async function createChannel(
   tx: Tx,
   body: BodyOf<typeof endpoints.createChannel>,
 ): Promise<ChannelRow> {
-  const settings = parseSettings(requireTransport(services, body.transport, body.type), body.settings);
-  const row = await insertChannel(services, tx, { ...body, settings });
-  await requireOwnAccount(services, tx, row);
+  const transport = requireTransport(services, body.transport, body.type);
+  const settings = parseSettings(transport, body.settings);
+  const row = await insertChannel(services, tx, { ...body, settings, account: transport.account?.(settings) });
+  await requireOwnAccount(tx, row);
   return row;
+}
+
+async function hasConversations({ db, workspaceId }: Tx, channelId: string): Promise<boolean> {
+  const any = db
+    .selectFrom('conversations')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('channelId', '=', channelId);
+  return (await any.limit(1).executeTakeFirst()) !== undefined;
 }
 
 export async function editChannel(
@@ -71,7 +77,8 @@ export async function editChannel(
   const transport = requireTransport(services, before.transport, before.type);
   const stored = services.channels.open(before).link?.settings as Record<string, unknown> | undefined;
   const settings = parseSettings(transport, { ...stored, ...body.settings });
-  if (stored && transport.account?.(stored) !== transport.account?.(settings)) {
+  const account = transport.account?.(settings) ?? null;
+  if (account !== before.account && (await hasConversations(tx, before.id))) {
     throw invalid(
       'settings',
       "These settings are for another account, which does not know this channel's customers. Connect it as a new channel",
@@ -79,10 +86,11 @@ export async function editChannel(
   }
   const row = await changeChannel(tx, before, {
     label,
+    account,
     sealedSettings: services.keyring.seal(JSON.stringify(settings)),
     lastError: null,
   });
-  await requireOwnAccount(services, tx, row);
+  await requireOwnAccount(tx, row);
 
   const { replyWindowMs } = transport.limits(row.type, settings);
   if (replyWindowMs !== null) {

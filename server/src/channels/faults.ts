@@ -38,24 +38,33 @@ function withoutSecrets({ transport, settings }: Link, fault: ProviderError): Pr
   return new ProviderError(fault.kind, message, fault.retryAfterMs);
 }
 
-/** Runs a call to a provider, aborts it when it takes too long or when `stopping` is, and returns its failure. */
-export async function askProvider<Result>(
-  link: Link,
+/** Runs a call, which is aborted when it takes too long or when `stopping` is. */
+export async function withDeadline<Result>(
   call: (signal: AbortSignal) => Promise<Result>,
   timeoutMs: number,
   stopping?: AbortSignal,
-): Promise<Result | ProviderError> {
-  if (stopping?.aborted) return new ProviderError('temporary', 'The channel is stopping');
+): Promise<Result> {
+  if (stopping?.aborted) throw new ProviderError('temporary', 'The channel is stopping');
   const deadline = new AbortController();
   const abort = (): void => deadline.abort();
   const timer = setTimeout(abort, timeoutMs);
   stopping?.addEventListener('abort', abort);
   try {
     return await call(deadline.signal);
-  } catch (error) {
-    return withoutSecrets(link, toProviderError(error));
   } finally {
     clearTimeout(timer);
     stopping?.removeEventListener('abort', abort);
   }
+}
+
+/** Calls a provider within a deadline. A failure is returned, not thrown, in words that are safe to show. */
+export function askProvider<Result>(
+  link: Link,
+  call: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs: number,
+  stopping?: AbortSignal,
+): Promise<Result | ProviderError> {
+  return withDeadline(call, timeoutMs, stopping).catch((error: unknown) =>
+    withoutSecrets(link, toProviderError(error)),
+  );
 }

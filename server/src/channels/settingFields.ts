@@ -1,5 +1,5 @@
 import { requiredText } from '@live-chat-crm/contract';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 /** A token or password that goes into a header or an address. Spaces pasted around it are dropped. */
 export function secretSetting(label: string): z.ZodString {

@@ -69,7 +69,7 @@ export interface Transport<Settings = unknown> {
   /** The admin's form. A reply shows only the settings that are listed here and are not secret. */
   fields: SettingField[];
   limits(type: ChannelType, settings: Settings): SendLimits;
-  /** Names the provider's account. Two channels of a workspace never share one, and an edit never changes it. */
+  /** Names the provider's account. A workspace's channels never share one, and one with customers never changes it. */
   account?(settings: Settings): string;
   links?(link: Link<Settings>, publicUrl: string): ChannelLink[];
   /** Adds its webhooks, in a Fastify scope of its own. */

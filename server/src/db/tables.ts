@@ -79,6 +79,8 @@ export interface ChannelRow {
   type: ChannelType;
   label: string;
   transport: string;
+  /** The provider's account, where it has one. It outlasts the settings, since the customers' ids belong to it. */
+  account: string | null;
   /** Encrypted JSON. Null once disconnected. */
   sealedSettings: string | null;
   lastError: string | null;
@@ -99,6 +101,17 @@ export interface ChannelJobRow {
   awaitedId: string | null;
   attempts: number;
   dueAt: number;
+}
+
+/** A part of a long inbound SMS, until the others have come. */
+export interface SmsPartRow {
+  channelId: string;
+  textKey: string;
+  partNumber: number;
+  alphabet: string;
+  /** Base64. */
+  content: string;
+  receivedAt: number;
 }
 
 export interface ContactRow {
@@ -259,6 +272,7 @@ export interface Tables {
   channels: ChannelRow;
   channelLeases: ChannelLeaseRow;
   channelJobs: ChannelJobRow;
+  smsParts: SmsPartRow;
   contacts: ContactRow;
   contactFieldNames: ContactFieldNameRow;
   tags: TagRow;

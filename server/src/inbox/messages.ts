@@ -1,4 +1,4 @@
-import type { Attachment, AttachmentKind, Message, Note } from '@live-chat-crm/contract';
+import { ATTACHMENT_LABELS, fileOnlyText, type Attachment, type Message, type Note } from '@live-chat-crm/contract';
 import { isoTime } from '../clock';
 import { newId } from '../db/ids';
 import type { ConversationRow, Db, MessageRow } from '../db/tables';
@@ -7,12 +7,6 @@ import type { MediaStore, ReadyAttachment } from '../media/mediaStore';
 import { changeConversation, readConversation, saveConversation } from './conversations';
 
 const PREVIEW_CHARACTERS = 140;
-export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = {
-  image: 'Photo',
-  video: 'Video',
-  audio: 'Audio',
-  file: 'File',
-};
 
 export type MessageDraft = Pick<MessageRow, 'direction' | 'text' | 'status'> & Partial<MessageRow>;
 
@@ -41,15 +35,16 @@ export function storedFileOf(row: MessageRow): ReadyAttachment | null {
 
 export function toMessage(media: MediaStore, row: MessageRow): Message {
   const file = storedFileOf(row);
+  const attachment = attachmentOf(row);
   return {
     id: row.id,
     conversationId: row.conversationId,
     direction: row.direction,
     senderUserId: row.senderUserId,
     senderName: row.senderName,
-    text: row.text,
+    text: row.text || (attachment && row.direction === 'in' ? fileOnlyText(attachment) : ''),
     attachmentUrl: file && media.url(file),
-    attachment: file ?? attachmentOf(row),
+    attachment,
     status: row.status,
     failureReason: row.failureReason,
     createdAt: isoTime(row.createdAt),

@@ -1,6 +1,8 @@
 import type { Attachment } from '@live-chat-crm/contract';
+import { requireContact } from '../../contacts/contacts';
 import type { MessageRow } from '../../db/tables';
 import type { Tx } from '../../db/tx';
+import type { Arrival } from '../../inbox/hooks';
 import { findByProviderId, receiveEcho, receiveMessage } from '../../inbox/receiving';
 import type { Upload } from '../../media/mediaStore';
 import type { Services } from '../../services';
@@ -37,13 +39,20 @@ function toAttachment(media: RemoteMedia | Upload): Attachment {
       };
 }
 
+/** A look-up can be refused at first and allowed later, so a nameless customer's next run of messages asks again. */
+async function wantsName({ db, workspaceId }: Tx, { conversation, isNewConversation }: Arrival): Promise<boolean> {
+  if (isNewConversation) return true;
+  if (conversation.unreadCount !== 1) return false;
+  return (await requireContact(db, workspaceId, conversation.contactId)).nameSource === 'placeholder';
+}
+
 /** Stores a message that is not a repeat, and queues the fetching of its files and its sender's name. */
 export async function storeMessage(services: Services, tx: Tx, link: Link, update: MessageUpdate): Promise<void> {
   const receive = update.echo ? receiveEcho : receiveMessage;
   const files = update.media?.length ? update.media.slice(0, MOST_FILES) : [undefined];
   for (const [index, media] of files.entries()) {
     const text = index === 0 ? update.text : '';
-    const { message, conversation, isNewConversation } = await receive(services, tx, link, {
+    const arrival = await receive(services, tx, link, {
       providerId: update.providerId && pieceId(update.providerId, index),
       customer: update.customer,
       text: media || text.trim() ? text : PLACEHOLDER_TEXT,
@@ -51,8 +60,8 @@ export async function storeMessage(services: Services, tx: Tx, link: Link, updat
       attachment: media && toAttachment(media),
     });
     if (media && 'attachment' in media) await services.media.release(tx, media.id);
-    else if (media) await addJob(tx, link.id, { type: 'media', messageId: message.id, media });
-    if (isNewConversation && !update.customer.name && link.transport.fetchProfile)
-      await addJob(tx, link.id, { type: 'profile', conversationId: conversation.id });
+    else if (media) await addJob(tx, link.id, { type: 'media', messageId: arrival.message.id, media });
+    if (link.transport.fetchProfile && !update.customer.name && (await wantsName(tx, arrival)))
+      await addJob(tx, link.id, { type: 'profile', conversationId: arrival.conversation.id });
   }
 }

@@ -21,7 +21,7 @@ export interface MessageUpdate {
   /** Unique within the channel. Null where the provider gives none: it is then never taken for a repeat. */
   providerId: string | null;
   customer: Sender;
-  /** May be empty: media then gets a label, and anything else a placeholder. */
+  /** May be empty: a file can stand alone, and anything else gets a placeholder. */
   text: string;
   /** The provider's time, in milliseconds. */
   sentAt?: number;

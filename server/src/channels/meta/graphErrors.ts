@@ -45,7 +45,11 @@ const RULES: Rule[] = [
   { kind: 'credentials', codes: [131042], reason: "The WhatsApp account's payment method has a problem" },
   { kind: 'credentials', codes: [3, 10, 368, 131005, 131031, 133010, ...PERMISSION_CODES] },
   { kind: 'temporary', codes: [131056], reason: 'Too many messages to this customer', waitMs: 6 * SECOND },
-  { kind: 'temporary', codes: [4, 17, 32, 613, 80006, 80007, 130429], reason: 'Meta is limiting this account' },
+  {
+    kind: 'temporary',
+    codes: [4, 17, 32, 613, 80001, 80002, 80006, 80007, 130429],
+    reason: 'Meta is limiting this account',
+  },
   { kind: 'temporary', codes: [2, 131000, 131016, 131057], reason: 'Meta is unavailable' },
 ];
 

@@ -116,6 +116,8 @@ export async function claimPart(
   const message = await findMessage(tx.db, messageId);
   // A flow may have withdrawn it since it was read, and queued new text under the same id.
   if (message?.status !== 'sending' || message.position !== position) return null;
+  // It may have been read just before an attempt put it off.
+  if ((message.nextAttemptAt ?? 0) > tx.now) return null;
   if ((await readParts(tx.db, messageId)).some(({ partIndex }) => partIndex === part.index)) return null;
   const conversation = await readConversation(tx.db, message.conversationId);
   if (await isWithdrawn(services, tx, idempotent ? { ...message, claimedAt: null } : message, conversation))

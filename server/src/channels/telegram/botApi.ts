@@ -20,6 +20,7 @@ const fileSchema = z.object({ file_path: z.string().refine((path) => !path.split
 const REASONS: Partial<Record<number, string>> = {
   401: 'Telegram refused the bot token. An admin must enter a new one',
   403: 'The customer has blocked the bot, or deleted their account',
+  404: 'Telegram knows no bot with this token',
   409: "Another program is taking this bot's messages. Stop it, or give this channel a bot of its own",
 };
 

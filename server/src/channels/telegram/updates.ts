@@ -13,7 +13,7 @@ const personSchema = z.object({ first_name: maybeText, last_name: maybeText, use
 /** Groups and channels are not customers. */
 const placeSchema = z.object({
   message_id: messageIdField,
-  chat: personSchema.extend({ id: addressField, type: z.literal('private') }),
+  chat: personSchema.extend({ id: addressField, type: z.literal('private').optional() }),
 });
 
 const messageSchema = contentSchema.extend({

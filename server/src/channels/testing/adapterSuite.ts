@@ -66,6 +66,7 @@ function inboundTests(adapter: Adapter) {
       await provider.writeImage!(1, png, 2);
 
       const message = await waitForMessage(admin, ({ attachmentUrl }) => attachmentUrl);
+      expect(message.text).toBe('[Photo]');
       expect(message.attachment).toMatchObject({ kind: 'image', state: 'ready', width: 40, height: 30 });
       expect(await download(message.attachmentUrl!)).toEqual(png);
     });

@@ -1,4 +1,4 @@
-import type { Message } from '@live-chat-crm/contract';
+import { endpoints, type Message } from '@live-chat-crm/contract';
 import type { ApiClient } from '../../testing/apiClient';
 import { eventually } from '../../testing/eventually';
 
@@ -16,4 +16,9 @@ export function waitForMessage(admin: ApiClient, matches: string | ((message: Me
   return eventually(async () =>
     (await allMessages(admin)).find(typeof matches === 'string' ? ({ text }) => text === matches : matches),
   );
+}
+
+/** A channel as it is now. */
+export async function readChannel(reader: ApiClient, { id }: { id: string }) {
+  return (await reader.call(endpoints.listChannels)).items.find((channel) => channel.id === id);
 }

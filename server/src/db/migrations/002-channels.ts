@@ -5,6 +5,7 @@ create table channels (
   type text not null,
   label text not null,
   transport text not null,
+  account text,
   "sealedSettings" text,
   "lastError" text
 );

@@ -26,12 +26,17 @@ export class BotApiStandIn extends HttpProvider {
     return this.endPoll !== null;
   }
 
+  /** As when its time is up. */
+  endLongPoll() {
+    this.endPoll?.();
+  }
+
   /** Posts an update to the webhook if one is set, and otherwise keeps it for a poll. */
   async push(content: object) {
     const update = { update_id: this.nextUpdateId++, ...content };
     if (!this.webhook) {
       this.pending.push(update);
-      return this.endPoll?.();
+      return this.endLongPoll();
     }
     const response = await fetch(this.webhook.url, {
       method: 'POST',
