@@ -1,0 +1,56 @@
+import { endpoints } from '@live-chat-crm/contract';
+import { expect, expectAccessible, test } from './support';
+import { addTag, button, field, openContact, openSetting, shownText } from './support/contacts';
+
+test('an admin builds a flow, and its keyword starts it', async ({ page, server, gateway }) => {
+  const tag = await addTag(server, 'pricing');
+  await openSetting(page, server, 'Smart Flows');
+  await expect(button(page, 'Onboarding, active')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'New flow').click();
+  await field(page, 'Name').fill('Price list');
+  await page.getByRole('radio', { name: 'On a keyword' }).click();
+  await field(page, 'Keywords').fill('price, how much');
+  await field(page, 'Message of step 1').fill('Hi {{name|there}}, it is 9 a month');
+  await button(page, 'Add a wait step').click();
+  await field(page, 'Length of step 2').fill('1,5');
+  await button(page, 'Add a tag step').click();
+  await button(page, 'Move step 3 up').click();
+  await button(page, 'Save').click();
+  await expect(shownText(page, 'Choose a tag')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'pricing' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Price list, active')).toContainText('Wait 90 minutes');
+
+  const { contactId } = await gateway.open('Lucía', 'How much is it?');
+  await gateway.waitForTexts(1);
+  expect(gateway.delivered[0]!.text).toBe('Hi Lucía, it is 9 a month');
+  await expect
+    .poll(async () => (await server.admin.call(endpoints.getContact, { params: { id: contactId } })).tagIds)
+    .toEqual([tag.id]);
+});
+
+test('a subscription shows why it is held, finishes, restarts and is stopped', async ({ page, server, gateway }) => {
+  const { id } = await gateway.open('Lucía', 'Hola');
+  await server.admin.call(endpoints.createFlow, {
+    body: { name: 'Nudge', steps: [{ type: 'send', text: 'Still there?' }] },
+  });
+  const automate = (action: 'pause' | 'resume') =>
+    server.admin.call(endpoints.setAutomation, { params: { id }, body: { action } });
+  await automate('pause');
+  await openContact(page, server, 'Lucía');
+  await button(page, 'Subscribe').click();
+  await button(page, 'Subscribe to Nudge').click();
+  await expect(shownText(page, 'Paused by an agent')).toBeVisible();
+
+  await automate('resume');
+  await expect(shownText(page, 'Every step has run')).toBeVisible();
+  await gateway.waitForTexts(1);
+
+  await automate('pause');
+  await button(page, 'Restart Nudge').click();
+  await button(page, 'Unsubscribe from Nudge').click();
+  await button(page, 'Unsubscribe').click();
+  await expect(shownText(page, 'Not in any flow')).toBeVisible();
+});
