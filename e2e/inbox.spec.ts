@@ -25,6 +25,10 @@ test('Acceptance check 1: empty inbox', async ({ page, server }) => {
   ).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await expectAccessible(page);
+
+  const opening = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Try your Webchat' }).click();
+  await expect(await opening).toHaveURL(/\/webchat\/.+\/try$/);
 });
 
 test('Acceptance check 5: assign to teammate', async ({ page, server, gateway, openBrowser }) => {

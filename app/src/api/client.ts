@@ -15,7 +15,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 /** A browser uploads a Blob; React Native reads the file at `uri`. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };
 
-export type CallOptions<E extends Endpoint> = {
+type CallOptions<E extends Endpoint> = {
   query?: QueryInput<E>;
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -23,7 +23,7 @@ export type CallOptions<E extends Endpoint> = {
   (E extends { body: unknown } ? { body: BodyInput<E> } : unknown) &
   (E extends { upload: true } ? { file: UploadFile } : unknown);
 
-export type CallArguments<E extends Endpoint> =
+type CallArguments<E extends Endpoint> =
   object extends CallOptions<E> ? [options?: CallOptions<E>] : [options: CallOptions<E>];
 
 /** Calls one route of the contract. It rejects with a `RequestError`. */

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { channelColors, radii } from '../theme';
 import { Icon } from '../ui';
 
-export const CHANNEL_GLYPHS: Record<ChannelType, LucideIcon> = {
+const CHANNEL_GLYPHS: Record<ChannelType, LucideIcon> = {
   whatsapp: Phone,
   instagram: Camera,
   messenger: Zap,

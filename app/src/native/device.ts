@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { AppState, Platform } from 'react-native';
 import { createCall } from '../api';
 import { systemClock, type Device, type Dial, type Watch } from '../sync';
@@ -30,6 +31,11 @@ const watchForeground: Watch = (listener) => {
   const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
   return () => subscription.remove();
 };
+
+/** Empties the system's cache of the pictures that were shown, customers' photos among them. */
+export async function forgetPictures(): Promise<void> {
+  await Image.clearDiskCache();
+}
 
 export const device: Device = {
   storage: AsyncStorage,

@@ -2,14 +2,14 @@ import { endpoints, userSchema, type AlertFrame, type ServerFrame, type SignedIn
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { rebaseUrl, type AnyCall, type Call } from '../api';
-import { device } from '../native/device';
+import { device, forgetPictures } from '../native/device';
 import { tokenVault } from '../native/tokenVault';
 import { ignoreFailure, parseJson, SyncClient, type Account, type Cancel } from '../sync';
 
 const SERVER_KEY = 'server-address';
 const USER_KEY = 'signed-in-user';
 
-export interface SessionState {
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** With no trailing slash. Null on a phone until its user gives one. */
   serverUrl: string | null;
@@ -65,7 +65,7 @@ export function mediaUrl(url: string): string {
 async function end(stop: (client: SyncClient) => Promise<void>, expiredEmail: string | null): Promise<void> {
   const client = currentClient();
   activeToken = undefined;
-  await Promise.allSettled([tokenVault.clear(), device.storage.removeItem(USER_KEY), stop(client)]);
+  await Promise.allSettled([tokenVault.clear(), device.storage.removeItem(USER_KEY), forgetPictures(), stop(client)]);
   useSession.setState({ status: 'signedOut', expiredEmail });
 }
 
@@ -88,8 +88,9 @@ export async function restoreSession(): Promise<void> {
   const serverUrl = storedServer ?? useSession.getState().serverUrl;
   const user = userSchema.safeParse(parseJson(storedUser)).data;
   useSession.setState({ serverUrl });
-  if (serverUrl && user && token) await begin({ serverUrl, user, token });
-  else useSession.setState({ status: 'signedOut' });
+  const askToSignIn = (): void => useSession.setState({ status: 'signedOut' });
+  if (serverUrl && user && token) await begin({ serverUrl, user, token }).catch(askToSignIn);
+  else askToSignIn();
 }
 
 export async function setServerUrl(serverUrl: string): Promise<void> {

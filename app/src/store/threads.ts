@@ -6,7 +6,6 @@ import {
   openThread,
   queuedMessage,
   type Cancel,
-  type OutboxEntry,
   type Outgoing,
   type ThreadMessage,
 } from '../sync';
@@ -71,10 +70,6 @@ export async function retryMessage(message: Pick<Message, 'id' | 'conversationId
 /** Gives up on a message that is `queued` and has failed. */
 export function discardMessage(id: string): void {
   currentClient().outbox.discard(id);
-}
-
-export function useOutbox(): OutboxEntry[] {
-  return useSynced((state) => state.outbox);
 }
 
 /** Keeps a translation with its message, so that it shows again at once, offline too. */

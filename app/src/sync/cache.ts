@@ -16,6 +16,8 @@ export const CACHE_LIMITS = {
 /** The parts of each limit to try, until the cache fits in its bytes. */
 const SHARES = [1, 0.5, 0.25, 0.1, 0];
 
+const CACHED_FIELDS = cacheSchema.keyof().options;
+
 function newestPart(thread: Thread): Thread {
   if (thread.messages.length <= CACHE_LIMITS.messagesPerThread) return thread;
   return { messages: thread.messages.slice(-CACHE_LIMITS.messagesPerThread), hasOlder: true, olderCursor: null };
@@ -42,6 +44,10 @@ function bounded(state: Cache, share: number): Cache {
     contacts: only(state.contacts, openedContacts),
     subscriptions: only(state.subscriptions, openedContacts),
   };
+}
+
+export function cacheDiffers(state: Cache, before: Cache): boolean {
+  return CACHED_FIELDS.some((field) => state[field] !== before[field]);
 }
 
 /** The cache is one value, so that a kill in mid-write never leaves records and `seq` out of step. */

@@ -105,6 +105,23 @@ describe('unread', () => {
     await rig.setOnline(true);
     expect(onServer(rig)).toBe(0);
   });
+
+  test('read offline does not clear what came after the look', async () => {
+    const rig = await SyncRig.start(unread());
+    await rig.setOnline(false);
+    rig.client.setOnScreen('chat');
+    await rig.clock.advance();
+    rig.client.setOnScreen(null);
+    rig.server.reachable = true;
+    const conversation = rig.server.change('chat', { unreadCount: 3 });
+    await rig.clock.advance(5000);
+
+    rig.network.set(true);
+    await Promise.resolve();
+    rig.server.emit({ type: 'conversation.updated', conversation });
+    await rig.clock.advance();
+    expect([shown(rig).unreadCount, onServer(rig)]).toEqual([3, 3]);
+  });
 });
 
 describe('the cache', () => {
@@ -117,7 +134,7 @@ describe('the cache', () => {
     await openContact(rig.client.replica, 'contact');
     rig.client.drafts.set('chat', 'Half a thought');
     await rig.setOnline(false);
-    await rig.clock.advance(1000);
+    await rig.clock.advance(5000);
     await rig.relaunch();
 
     expect(texts(rig)).toEqual(['0', '1']);
@@ -135,7 +152,7 @@ describe('the cache', () => {
     const rig = await SyncRig.start({ messages: numbered(260) });
     await openThread(rig.client.replica, 'chat');
     await loadOlder(rig.client.replica, 'chat');
-    await rig.clock.advance(1000);
+    await rig.clock.advance(5000);
     await rig.relaunch();
     expect(texts(rig)).toHaveLength(CACHE_LIMITS.messagesPerThread);
 
@@ -148,7 +165,7 @@ describe('the cache', () => {
     const messages = conversations.flatMap(({ id }) => numbered(50, { conversationId: id, text: '語'.repeat(2000) }));
     const rig = await SyncRig.start({ conversations, messages });
     for (const { id } of conversations) await openThread(rig.client.replica, id);
-    await rig.clock.advance(1000);
+    await rig.clock.advance(5000);
     expect(Buffer.byteLength([...rig.storage.values.values()].join(''))).toBeLessThan(CACHE_LIMITS.bytes);
     await rig.relaunch();
     expect(rig.state.threads.c7?.messages).toHaveLength(50);

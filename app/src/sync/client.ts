@@ -1,7 +1,7 @@
 import { endpoints, type EventFrame, type ServerFrame, type User } from '@live-chat-crm/contract';
 import { hasStatus, realtimeUrl, type AnyCall, type Call } from '../api';
 import { AccountStorage, CACHE_KEY } from './accountStorage';
-import { loadCache, saveCache } from './cache';
+import { cacheDiffers, loadCache, saveCache } from './cache';
 import { Chores } from './chores';
 import { Connection } from './connection';
 import { loadSubscriptions } from './contacts';
@@ -15,7 +15,8 @@ import { ignoreFailure } from './records';
 import { Replica } from './replica';
 import { initialState, type Cache, type ConnectionState, type SyncState } from './state';
 
-const SAVE_DELAY_MS = 1000;
+/** A kill loses nothing by this wait: the next start replays from the `seq` that was saved. */
+const SAVE_DELAY_MS = 3000;
 const RECOUNT_DELAY_MS = 400;
 
 export interface Account {
@@ -24,7 +25,7 @@ export interface Account {
   user: User;
 }
 
-export interface SyncListeners {
+interface SyncListeners {
   /** Each frame, after it has been applied. */
   onFrame(frame: ServerFrame): void;
   onTokenEnded(): void;
@@ -143,7 +144,7 @@ export class SyncClient {
   }
 
   private changed(state: SyncState, before: SyncState): void {
-    if (state.drafts === before.drafts) this.chores.ask('save', SAVE_DELAY_MS, () => this.save());
+    if (cacheDiffers(state, before)) this.chores.ask('save', SAVE_DELAY_MS, () => this.save());
     const id = state.onScreenId;
     if (id === null) return;
     if (this.inForeground) noteLook(this.replica, this.chores, id);

@@ -16,7 +16,7 @@ const PING_REPLY_MS = 5000;
 /** A replay is handed on in batches, so that catching up draws the screen a few times and not once an event. */
 const REPLAY_BATCH = 500;
 
-export interface ConnectionOptions {
+interface ConnectionOptions {
   clock: Clock;
   resumePoint(): Promise<number>;
   dial(after: number, handlers: SocketHandlers): Socket;

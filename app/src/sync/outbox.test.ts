@@ -114,7 +114,7 @@ test('a message whose image has gone fails with its text kept, and only then can
 test('on a full device the cache gives way to a message', async () => {
   const rig = await SyncRig.start();
   await rig.setOnline(false);
-  await rig.clock.advance(1000);
+  await rig.clock.advance(5000);
   rig.storage.capacity = rig.storage.used;
   await rig.client.outbox.add('chat', { text: 'Keep me' });
   await rig.clock.advance(1000);

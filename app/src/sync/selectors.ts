@@ -58,7 +58,7 @@ function matcher(view: InboxView, myId: string, tags: Tag[]): (conversation: Con
       matchesSearch(view.search, [contactName, contactPhone ?? '']));
 }
 
-export type InboxSource = Pending & Pick<SyncState, 'conversations' | 'tags' | 'me'>;
+type InboxSource = Pending & Pick<SyncState, 'conversations' | 'tags' | 'me'>;
 
 /** Rows under `floor` are left out: others may lie between them, and would push them about on arriving. */
 export function inboxRows(source: InboxSource, view: InboxView, floor: number): Conversation[] {

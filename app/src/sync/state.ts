@@ -45,7 +45,7 @@ export const cacheSchema = z.object({
 export type Cache = z.infer<typeof cacheSchema>;
 
 /** How far down one filter's list has been read: every match from `floor` up is held. */
-export interface ListExtent {
+interface ListExtent {
   floor: number;
   nextCursor: string | null;
 }

@@ -16,7 +16,10 @@ const chat = (contactName: string, fields: Partial<Conversation> = {}) =>
 const row = (name: string) => screen.findByRole('button', { name: new RegExp(`^${name},`) });
 const names = () => screen.queryAllByTestId('inbox-row').map(({ props }) => props.accessibilityLabel.split(',')[0]);
 const expectRows = (...expected: string[]) => waitFor(() => expect(names().sort()).toEqual(expected));
-const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (role: string, name: string | RegExp) => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+};
 const search = (text: string) => fireEvent.changeText(screen.getByLabelText('Search conversations'), text);
 const swipe = (id: string, translationX: number) =>
   act(async () => fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX }, { translationX }]));

@@ -1,16 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { discardMessage, retryMessage, useSynced, type OutboxEntry } from '../../store';
+import { askToDiscard } from '../../components/askToDiscard';
+import { retryMessage, useSynced, type OutboxEntry } from '../../store';
 import { space } from '../../theme';
-import { Button, Card, confirm, Notice, Sheet, Text, toast } from '../../ui';
-
-async function discard({ id, contactName }: OutboxEntry): Promise<void> {
-  const message = `It was not sent to ${contactName}, and will be deleted from this device.`;
-  if (await confirm({ title: 'Discard this message?', message, confirmTitle: 'Discard', destructive: true })) {
-    discardMessage(id);
-  }
-}
+import { Button, Card, Notice, Sheet, Text, toast } from '../../ui';
 
 function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const copy = (): void => void setStringAsync(entry.text).then(() => toast.success('Copied'));
@@ -28,7 +22,7 @@ function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
       <View style={styles.buttons}>
         <Button title="Retry" size="small" onPress={() => void retryMessage(entry)} />
         {entry.text !== '' && <Button title="Copy text" size="small" variant="secondary" onPress={copy} />}
-        <Button title="Discard" size="small" variant="secondary" onPress={() => void discard(entry)} />
+        <Button title="Discard" size="small" variant="secondary" onPress={() => void askToDiscard(entry.id)} />
       </View>
     </Card>
   );

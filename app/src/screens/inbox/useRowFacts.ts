@@ -4,7 +4,7 @@ import { nextMidnight, rowTime } from '../../lib/time';
 import { useChannel, useSynced, useTagsById, useUser } from '../../store';
 import type { SyncState } from '../../sync';
 
-export interface Preview {
+interface Preview {
   /** Set when the text is this user's own and has not left the device. */
   mark?: 'Not sent' | 'Sending' | 'Draft';
   text: string;

@@ -2,26 +2,17 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { askToDiscard } from '../../../components/askToDiscard';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { discardMessage, retryMessage, type ThreadMessage } from '../../../store';
+import { retryMessage, type ThreadMessage } from '../../../store';
 import { space } from '../../../theme';
-import { confirm, Text } from '../../../ui';
+import { Text } from '../../../ui';
 import { Pill } from '../Pill';
 
 export function FailedSend({ message }: { message: ThreadMessage }): ReactElement {
   const { attempt, busy } = useAttempt();
   const retry = (): void => attempt(() => retryMessage(message));
-
-  async function discard(): Promise<void> {
-    const confirmed = await confirm({
-      title: 'Discard this message?',
-      message: 'It was never sent, and this device has the only copy.',
-      confirmTitle: 'Discard',
-      destructive: true,
-      icon: Trash,
-    });
-    if (confirmed) discardMessage(message.id);
-  }
+  const discard = (): void => void askToDiscard(message.id);
 
   return (
     <View style={styles.column}>
