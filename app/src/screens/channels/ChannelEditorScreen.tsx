@@ -1,22 +1,11 @@
 import { CHANNEL_NAMES, endpoints, type Channel, type ChannelType, type TransportInfo } from '@live-chat-crm/contract';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { explain } from '../../api';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/routes';
 import { call, useChannel, useFetched } from '../../store';
-import {
-  Button,
-  ChoiceRow,
-  confirm,
-  EmptyView,
-  ErrorView,
-  Header,
-  RowGroup,
-  Screen,
-  SkeletonRows,
-  toast,
-} from '../../ui';
+import { Button, confirm, EmptyView, ErrorView, Header, Screen, SkeletonRows, toast } from '../../ui';
 import { ChannelForm } from './ChannelForm';
 import { ChannelLinkCard } from './ChannelLinkCard';
 import { ChannelStatus } from './ChannelStatus';
@@ -45,7 +34,7 @@ function EditChannel({ channel, transports }: { channel: Channel; transports: Tr
   return (
     <ChannelForm
       type={channel.type}
-      transport={transport}
+      transports={[transport]}
       channel={channel}
       above={
         <>
@@ -70,30 +59,8 @@ function EditChannel({ channel, transports }: { channel: Channel; transports: Tr
 }
 
 function ConnectChannel({ type, transports }: { type: ChannelType; transports: TransportInfo[] }): ReactElement {
-  const usable = transports.filter(({ types }) => types.includes(type));
-  const [chosenName, setChosenName] = useState<string>();
-  const chosen = usable.find(({ name }) => name === chosenName) ?? usable[0];
-  if (!chosen) return NO_TRANSPORT;
-  return (
-    <ChannelForm
-      key={chosen.name}
-      type={type}
-      transport={chosen}
-      above={
-        <RowGroup title="Connect through">
-          {usable.map(({ name, label, description }) => (
-            <ChoiceRow
-              key={name}
-              title={label}
-              hint={description}
-              chosen={name === chosen.name}
-              onPress={() => setChosenName(name)}
-            />
-          ))}
-        </RowGroup>
-      }
-    />
-  );
+  const [first, ...others] = transports.filter(({ types }) => types.includes(type));
+  return first ? <ChannelForm type={type} transports={[first, ...others]} /> : NO_TRANSPORT;
 }
 
 export function ChannelEditorScreen({ route }: ScreenProps<'ChannelEditor'>): ReactElement {

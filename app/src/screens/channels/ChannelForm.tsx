@@ -1,34 +1,41 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, type Channel, type ChannelType, type TransportInfo } from '@live-chat-crm/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { SaveBar } from '../../components/SaveBar';
 import { useFinish } from '../../hooks/useFinish';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { call } from '../../store';
-import { Card, FormField, FormScroll } from '../../ui';
+import { Card, ChoiceRow, FormField, FormScroll, RowGroup } from '../../ui';
 import { channelFormSchema, channelValues } from './channelForm';
 import { announceStatus } from './ChannelStatus';
 import { SettingInput } from './SettingInput';
 
 interface Props {
   type: ChannelType;
-  transport: TransportInfo;
+  /** More than one are offered as a choice. */
+  transports: [TransportInfo, ...TransportInfo[]];
   /** Left out, the form connects a new one. */
   channel?: Channel;
-  above: ReactNode;
+  above?: ReactNode;
   below?: ReactNode;
 }
 
-export function ChannelForm({ type, transport, channel, above, below }: Props): ReactElement {
+export function ChannelForm({ type, transports, channel, above, below }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'ChannelEditor'>['navigation']>();
+  const [transport, setTransport] = useState(transports[0]);
   const fields = transport.fields.filter(({ onlyFor }) => onlyFor?.includes(type) ?? true);
   const isLive = channel?.disconnected === false;
   const form = useForm({
     resolver: zodResolver(channelFormSchema(fields, isLive)),
-    defaultValues: channelValues(type, fields, channel),
+    // Every transport's values are held, so that looking at another loses nothing.
+    defaultValues: channelValues(
+      type,
+      transports.flatMap((one) => one.fields),
+      channel,
+    ),
   });
   const { isDirty, dirtyFields } = form.formState;
   const finish = useFinish(isDirty);
@@ -53,6 +60,19 @@ export function ChannelForm({ type, transport, channel, above, below }: Props): 
     <>
       <FormScroll>
         {above}
+        {transports.length > 1 && (
+          <RowGroup title="Connect through">
+            {transports.map((one) => (
+              <ChoiceRow
+                key={one.name}
+                title={one.label}
+                hint={one.description}
+                chosen={one.name === transport.name}
+                onPress={() => setTransport(one)}
+              />
+            ))}
+          </RowGroup>
+        )}
         <Card title="Settings">
           <FormField control={form.control} name="label" label="Name" hint="What your team sees" autoComplete="off" />
           {fields.map((setting) => (
