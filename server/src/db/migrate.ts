@@ -6,9 +6,10 @@ import { channels } from './migrations/002-channels';
 import { contacts } from './migrations/003-contacts';
 import { inbox } from './migrations/004-inbox';
 import { flows } from './migrations/005-flows';
+import { smsParts } from './migrations/006-sms-parts';
 
 /** SQL that both databases accept. A released migration never changes: add the next one. */
-const MIGRATIONS: string[] = [team, channels, contacts, inbox, flows];
+const MIGRATIONS: string[] = [team, channels, contacts, inbox, flows, smsParts];
 
 /** One transaction, since Kysely's own migrator would leave SQLite half-migrated after a crash. */
 export async function migrate(engine: Engine, upTo: number = MIGRATIONS.length): Promise<void> {

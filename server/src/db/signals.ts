@@ -8,6 +8,8 @@ export type Topic =
   | 'flows' // a workspace's id
   | 'flowSteps' // a workspace's id
   | 'visitors' // a webchat conversation's id
+  | 'bindQuestion' // the key of an SMPP bind
+  | 'bindAnswer' // JSON
   | 'presence'; // JSON
 
 export type Signal = [topic: Topic, key: string];
