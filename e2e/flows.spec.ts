@@ -54,3 +54,27 @@ test('a subscription shows why it is held, finishes, restarts and is stopped', a
   await button(page, 'Unsubscribe').click();
   await expect(shownText(page, 'Not in any flow')).toBeVisible();
 });
+
+test("an open contact shows a hold as soon as an agent's reply or an admin's switch causes it", async ({
+  page,
+  server,
+  gateway,
+}) => {
+  const { id, contactId } = await gateway.open('Lucía', 'Hola');
+  const flow = await server.admin.call(endpoints.createFlow, {
+    body: {
+      name: 'Nudge',
+      steps: [
+        { type: 'wait', seconds: 1800 },
+        { type: 'send', text: 'Still there?' },
+      ],
+    },
+  });
+  await server.admin.call(endpoints.subscribe, { params: { id: contactId }, body: { flowId: flow.id } });
+  await openContact(page, server, 'Lucía');
+  await expect(shownText(page, 'Running')).toBeVisible();
+  await server.admin.send(id, 'Hi');
+  await expect(shownText(page, 'Paused by an agent')).toBeVisible();
+  await server.admin.call(endpoints.updateFlow, { params: { id: flow.id }, body: { active: false } });
+  await expect(shownText(page, 'This flow is switched off')).toBeVisible();
+});

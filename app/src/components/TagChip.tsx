@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { radii, space, translucent } from '../theme';
 import { Icon, Tappable, Text } from '../ui';
 
+/** A name this short is never squeezed by a long one beside it. */
+const SHORT_NAME = 6;
+
 interface Props {
   tag: Pick<Tag, 'name' | 'color'>;
   /** Makes it a larger chip that removes the tag when tapped. */
@@ -15,7 +18,7 @@ interface Props {
 export function TagChip({ tag: { name, color }, onRemove }: Props): ReactElement {
   const tint = { backgroundColor: translucent(color, 0.09), borderColor: translucent(color, 0.2) };
   const face = (
-    <View style={[styles.chip, onRemove && styles.large, tint]}>
+    <View style={[styles.chip, onRemove && styles.large, name.length <= SHORT_NAME && styles.whole, tint]}>
       <View style={[styles.dot, { backgroundColor: color }]} />
       <Text variant={onRemove ? 'preview' : 'time'} weight="600" numberOfLines={1} style={styles.name}>
         {name}
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   large: { minHeight: 34, gap: space.xs, paddingHorizontal: space.md },
+  whole: { flexShrink: 0 },
   target: { maxWidth: '100%' },
   dot: { width: 7, height: 7, borderRadius: radii.pill },
   name: { flexShrink: 1 },

@@ -51,7 +51,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.heading}>
-                  <Text variant="header" role="heading" numberOfLines={2} style={styles.fill}>
+                  <Text variant="header" role="heading" numberOfLines={2} style={styles.title}>
                     {title}
                   </Text>
                   <IconButton icon={X} label="Dismiss" onPress={onClose} />
@@ -91,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.fieldBorder,
   },
   heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.lg, paddingEnd: space.xs },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xxs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 }));

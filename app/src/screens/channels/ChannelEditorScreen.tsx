@@ -74,7 +74,9 @@ export function ChannelEditorScreen({ route }: ScreenProps<'ChannelEditor'>): Re
 
   return (
     <Screen>
-      <Header title={channelId ? (channel?.label ?? 'Channel') : `Connect ${CHANNEL_NAMES[type]}`} />
+      <Header
+        title={channelId ? (channel ? CHANNEL_NAMES[channel.type] : 'Channel') : `Connect ${CHANNEL_NAMES[type]}`}
+      />
       {content}
     </Screen>
   );

@@ -1,11 +1,13 @@
 import { CHANNEL_NAMES, CHANNEL_TYPES } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ChannelDisc } from '../../components/ChannelDisc';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChannels } from '../../store';
-import { Badge, FormScroll, Header, ListRow, RowGroup, Screen } from '../../ui';
-import { standingOf } from './ChannelStatus';
+import { space } from '../../theme';
+import { FormScroll, Header, ListRow, RowGroup, Screen, Tappable } from '../../ui';
+import { ChannelFace, standingOf } from './ChannelFace';
 
 export function ChannelListScreen({ navigation }: ScreenProps<'Channels'>): ReactElement {
   const channels = useChannels();
@@ -16,22 +18,17 @@ export function ChannelListScreen({ navigation }: ScreenProps<'Channels'>): Reac
       <FormScroll>
         {channels.length > 0 && (
           <RowGroup title="Your channels">
-            {channels.map((channel) => {
-              const { id, type, label, disconnected, lastError } = channel;
-              const standing = standingOf(channel);
-              const kind = label === CHANNEL_NAMES[type] ? undefined : CHANNEL_NAMES[type];
-              return (
-                <ListRow
-                  key={id}
-                  title={label}
-                  label={`${label}, ${standing.title}`}
-                  hint={(disconnected ? null : lastError) ?? kind}
-                  leading={<ChannelDisc type={type} size={40} />}
-                  trailing={<Badge {...standing} />}
-                  onPress={() => navigation.navigate('ChannelEditor', { channelId: id })}
-                />
-              );
-            })}
+            {channels.map((channel) => (
+              <Tappable
+                key={channel.id}
+                label={`${channel.label}, ${standingOf(channel).title}`}
+                accessibilityHint={channel.lastError ?? undefined}
+                style={styles.row}
+                onPress={() => navigation.navigate('ChannelEditor', { channelId: channel.id })}
+              >
+                <ChannelFace channel={channel} hint={CHANNEL_NAMES[channel.type]} />
+              </Tappable>
+            ))}
           </RowGroup>
         )}
         <RowGroup title="Connect a channel">
@@ -49,3 +46,5 @@ export function ChannelListScreen({ navigation }: ScreenProps<'Channels'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: space.md } });

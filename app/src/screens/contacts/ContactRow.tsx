@@ -43,7 +43,7 @@ export const ContactRow = memo(function ContactRow({ contact, onPress }: Props):
       <View style={[styles.grow, styles.texts]}>
         <Text variant="rowTitle" numberOfLines={1}>
           {name}
-          {company ? <Text variant="preview" color="faintText">{`  ${company}`}</Text> : null}
+          {company ? <Text variant="preview" color="faintText">{` · ${company}`}</Text> : null}
         </Text>
         <Fact icon={Phone} text={phone} />
         <Fact icon={Mail} text={email} />

@@ -1,14 +1,29 @@
 import type { Contact } from '@live-chat-crm/contract';
 import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { explain } from '../../api';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SaveBar } from '../../components/SaveBar';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContact, useMe, type OpenContact } from '../../store';
-import { Card, ErrorView, FormScroll, Header, ListRow, Notice, RowGroup, Screen, SkeletonRows, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  ErrorView,
+  FormScroll,
+  Header,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+} from '../../ui';
 import { ContactSummary } from './ContactSummary';
 import { ConversationLink } from './ConversationLink';
 import { FlowsCard } from './FlowsCard';
@@ -20,11 +35,16 @@ import { MessageButton } from './MessageButton';
 import { TagsCard } from './TagsCard';
 import { useOpenConversation } from './useOpenConversation';
 
-function ConversationsCard({ conversations }: Pick<OpenContact, 'conversations'>): ReactElement {
+function ConversationsCard({ conversations, loading }: Pick<OpenContact, 'conversations' | 'loading'>): ReactElement {
   const open = useOpenConversation();
   return (
     <Card title="Conversations">
-      {conversations.length === 0 && <Text color="faintText">None that you can see. Tap Message to start one.</Text>}
+      {conversations.length === 0 &&
+        (loading ? (
+          <Skeleton height={20} />
+        ) : (
+          <Text color="faintText">None that you can see. Tap Message to start one.</Text>
+        ))}
       {conversations.map((one) => (
         <ConversationLink key={one.id} conversation={one} onPress={() => open(one.id)} />
       ))}
@@ -44,6 +64,20 @@ function ContactPage({
   const editor = useContactEditor(contact);
   useLeaveGuard(editor.edited);
 
+  const actions = mergedIntoId === null && (
+    <>
+      <MessageButton contact={contact} conversations={conversations} style={styles.action} />
+      <Button
+        title="Edit"
+        label="Edit details"
+        icon={Pencil}
+        variant="soft"
+        style={styles.action}
+        onPress={() => editor.form.setFocus('name')}
+      />
+    </>
+  );
+
   return (
     <>
       {mergedIntoId !== null && (
@@ -57,12 +91,12 @@ function ContactPage({
       )}
       {editor.conflict && <ConflictNotice {...editor.conflict} />}
       <FormScroll>
-        <ContactSummary contact={contact} />
+        <ContactSummary contact={contact} actions={actions} />
         {mergedIntoId === null && <TagsCard contact={contact} />}
         {mergedIntoId === null && <FlowsCard contactId={contactId} subscriptions={subscriptions} loading={loading} />}
         <DetailsCard form={editor.form} />
         <CustomFieldsCard form={editor.form} />
-        {mergedIntoId === null && <ConversationsCard conversations={conversations} />}
+        {mergedIntoId === null && <ConversationsCard conversations={conversations} loading={loading} />}
         {mergedIntoId === null && isAdmin && (
           <RowGroup>
             <ListRow
@@ -89,12 +123,7 @@ export function ContactScreen({ route }: ScreenProps<'Contact'>): ReactElement {
 
   return (
     <Screen>
-      <Header
-        title="Contact"
-        actions={
-          contact?.mergedIntoId === null && <MessageButton contact={contact} conversations={opened.conversations} />
-        }
-      />
+      <Header title="Contact" />
       <OfflineBanner />
       {contact && <ContactPage key={contactId} {...opened} contact={contact} />}
       {!contact && opened.error === null && <SkeletonRows label="Loading contact" />}
@@ -102,3 +131,5 @@ export function ContactScreen({ route }: ScreenProps<'Contact'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

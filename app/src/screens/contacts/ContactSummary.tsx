@@ -1,8 +1,8 @@
 import type { Contact } from '@live-chat-crm/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { space } from '../../theme';
 import { Avatar, Card, Chip, Text } from '../../ui';
@@ -12,7 +12,12 @@ function mailLink(email: string): string {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }
 
-export function ContactSummary({ contact: { name, company, phone, email } }: { contact: Contact }): ReactElement {
+interface Props {
+  contact: Contact;
+  actions: ReactNode;
+}
+
+export function ContactSummary({ contact: { name, company, phone, email }, actions }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <Avatar name={name} size={72} />
@@ -34,6 +39,7 @@ export function ContactSummary({ contact: { name, company, phone, email } }: { c
           ) : null}
         </ChipRow>
       ) : null}
+      <View style={styles.actions}>{actions}</View>
     </Card>
   );
 }
@@ -42,5 +48,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: space.sm },
   text: { alignSelf: 'stretch' },
   company: { marginTop: -space.xs },
+  actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
   reach: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import { endpoints, type Contact } from '@live-chat-crm/contract';
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { explain } from '../../api';
 import { ChipRow } from '../../components/ChipRow';
 import { SaveBar } from '../../components/SaveBar';
@@ -8,7 +8,7 @@ import { TagChip } from '../../components/TagChip';
 import { useAttempt } from '../../hooks/useAttempt';
 import { counted } from '../../lib/counted';
 import { call, useFetched, useTagsById } from '../../store';
-import { space, themedStyles } from '../../theme';
+import { space } from '../../theme';
 import { Badge, Card, ErrorView, FormScroll, Notice, SkeletonRows, Text, toast } from '../../ui';
 import { fieldLabel, storedFields } from './form/contactEdits';
 
@@ -23,7 +23,6 @@ interface Props {
 export function MergeReview({ target, source, onCancel, onMerged }: Props): ReactElement {
   const { id } = target;
   const sourceId = source.id;
-  const styles = useStyles();
   const { attempt, busy } = useAttempt();
   const { data, error, reload } = useFetched(
     useCallback(() => call(endpoints.previewMerge, { params: { id }, query: { sourceId } }), [id, sourceId]),
@@ -47,6 +46,16 @@ export function MergeReview({ target, source, onCancel, onMerged }: Props): Reac
           message={`“${source.name}” becomes part of “${target.name}”. Nothing is lost, but it can't be undone.`}
         />
         <Card title="After the merge">
+          <Text color="secondText">
+            {counted(data.conversationCount, 'conversation')} and {counted(data.subscriptionCount, 'Smart Flow')}
+          </Text>
+          {tags.length > 0 && (
+            <ChipRow style={styles.tags}>
+              {tags.map((tag) => (
+                <TagChip key={tag.id} tag={tag} />
+              ))}
+            </ChipRow>
+          )}
           {fields.map(([key, value]) => (
             <View key={key} style={styles.field}>
               <View style={styles.texts}>
@@ -58,16 +67,6 @@ export function MergeReview({ target, source, onCancel, onMerged }: Props): Reac
               {value !== before.get(key) && <Badge tone="success" title={before.get(key) ? 'Extended' : 'Added'} />}
             </View>
           ))}
-          {tags.length > 0 && (
-            <ChipRow style={styles.tags}>
-              {tags.map((tag) => (
-                <TagChip key={tag.id} tag={tag} />
-              ))}
-            </ChipRow>
-          )}
-          <Text color="secondText" style={styles.totals}>
-            {counted(data.conversationCount, 'conversation')} and {counted(data.subscriptionCount, 'Smart Flow')}
-          </Text>
         </Card>
       </FormScroll>
       <SaveBar saveTitle="Merge" submit={() => attempt(merge)} busy={busy} problem={undefined} onCancel={onCancel} />
@@ -75,9 +74,8 @@ export function MergeReview({ target, source, onCancel, onMerged }: Props): Reac
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   texts: { flex: 1, gap: 2 },
   tags: { rowGap: space.xs, marginVertical: 0 },
-  totals: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
-}));
+});

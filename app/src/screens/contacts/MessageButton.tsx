@@ -1,6 +1,7 @@
 import { endpoints, type Channel, type Contact, type Conversation } from '@live-chat-crm/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useState, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { explain } from '../../api';
 import { ChannelDisc } from '../../components/ChannelDisc';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -66,7 +67,7 @@ function WaysToReach({ contact, conversations, onOpen }: Props & { onOpen: (id: 
 }
 
 /** With one conversation and no number to text, there is nothing to choose, so it opens at once. */
-export function MessageButton({ contact, conversations }: Props): ReactElement {
+export function MessageButton({ contact, conversations, style }: Props & { style: ViewStyle }): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const openConversation = useOpenConversation();
   const only = conversations.length === 1 && !contact.phone ? conversations[0] : undefined;
@@ -81,10 +82,10 @@ export function MessageButton({ contact, conversations }: Props): ReactElement {
       <Button
         title="Message"
         icon={MessageCircle}
-        size="small"
+        style={style}
         onPress={() => (only ? open(only.id) : setChoosing(true))}
       />
-      <Sheet visible={choosing} title={`Message ${contact.name}`} onClose={() => setChoosing(false)}>
+      <Sheet visible={choosing} title="Send a message" onClose={() => setChoosing(false)}>
         <WaysToReach contact={contact} conversations={conversations} onOpen={open} />
       </Sheet>
     </>

@@ -3,6 +3,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BadgedTitle } from '../../components/BadgedTitle';
 import { ChannelDisc } from '../../components/ChannelDisc';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNow } from '../../hooks/useNow';
@@ -51,12 +52,7 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
 
   return (
     <View style={styles.item}>
-      <View style={styles.line}>
-        <Text variant="rowTitle" style={styles.grow}>
-          {name}
-        </Text>
-        <Badge {...STATES[state]} />
-      </View>
+      <BadgedTitle title={name} badge={<Badge {...STATES[state]} />} />
       <View aria-hidden style={styles.track}>
         <View style={[styles.fill, fill]} />
       </View>
@@ -69,9 +65,7 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
         <View style={[styles.line, styles.channel]}>
           {channelType && <ChannelDisc type={channelType} size={18} />}
           <Text variant="hint" color="faintText">
-            {channelType
-              ? CHANNEL_NAMES[channelType]
-              : !finished && (hasSent ? 'In a teammate’s chat' : 'On their latest channel')}
+            {channelType ? CHANNEL_NAMES[channelType] : !finished && (hasSent ? 'Teammate’s chat' : 'Latest channel')}
           </Text>
         </View>
         {finished && flow?.active && (
@@ -107,7 +101,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.field,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
-  grow: { flex: 1 },
   channel: { flexGrow: 1 },
   footer: { flexWrap: 'wrap', justifyContent: 'flex-end', marginVertical: -5 },
   track: { height: 4, borderRadius: radii.pill, backgroundColor: colors.inset },

@@ -2,6 +2,7 @@ import type { SmartFlow } from '@live-chat-crm/contract';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { BadgedTitle } from '../../components/BadgedTitle';
 import { counted } from '../../lib/counted';
 import { useTags } from '../../store';
 import { radii, space, themedStyles } from '../../theme';
@@ -29,12 +30,7 @@ export function FlowCard({ flow, label, badge, onPress }: Props): ReactElement {
       <View style={styles.top}>
         <IconDisc icon={Workflow} tone={flow.active ? 'accent' : 'neutral'} />
         <View style={styles.texts}>
-          <View style={styles.title}>
-            <Text variant="rowTitle" style={styles.name}>
-              {flow.name}
-            </Text>
-            {badge}
-          </View>
+          <BadgedTitle title={flow.name} badge={badge} />
           <Text variant="hint" color="faintText">
             {flow.description || counted(flow.steps.length, 'step')}
           </Text>
@@ -67,7 +63,5 @@ const useStyles = themedStyles((colors) => ({
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1, gap: 2 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
   steps: { gap: space.xs, padding: space.md, borderRadius: radii.field, backgroundColor: colors.page },
 }));

@@ -13,8 +13,8 @@ interface Props {
 }
 
 const UNITS: Segment<WaitUnit>[] = [
-  { value: 'second', title: 'Seconds' },
-  { value: 'minute', title: 'Minutes' },
+  { value: 'second', title: 'Secs' },
+  { value: 'minute', title: 'Mins' },
   { value: 'hour', title: 'Hours' },
   { value: 'day', title: 'Days' },
 ];

@@ -12,6 +12,9 @@ import { splitWait } from './waitUnits';
 
 const STEP_GLYPHS = { send: MessageCircle, wait: Clock, tag: TagGlyph };
 
+/** Splitting on it leaves the field names at the odd places. */
+const PLACEHOLDER = /\{\{([^{}|]+)(?:\|[^{}]*)?\}\}/;
+
 export function stepText(step: FlowStep, tags: Tag[]): string {
   if (step.type === 'send') return `“${step.text}”`;
   if (step.type === 'wait') {
@@ -30,7 +33,17 @@ export function StepLine({ step, lines = 1 }: { step: FlowStep; lines?: number }
         <Icon icon={STEP_GLYPHS[step.type]} size={14} color="faintText" />
       </View>
       <Text variant="preview" color="secondText" numberOfLines={lines} style={styles.text}>
-        {stepText(step, tags)}
+        {stepText(step, tags)
+          .split(PLACEHOLDER)
+          .map((part, index) =>
+            index % 2 === 0 ? (
+              part
+            ) : (
+              <Text key={index} variant="preview" weight="600" color="accentText">
+                [{part.trim()}]
+              </Text>
+            ),
+          )}
       </Text>
     </View>
   );
@@ -39,5 +52,5 @@ export function StepLine({ step, lines = 1 }: { step: FlowStep; lines?: number }
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
   glyph: { paddingTop: 2 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

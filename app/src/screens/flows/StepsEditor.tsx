@@ -8,7 +8,7 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { space } from '../../theme';
-import { Button, Card, IconButton, Notice } from '../../ui';
+import { Button, Card, IconButton, Text } from '../../ui';
 import { blankStep, type FlowControl } from './flowForm';
 import { STEP_INPUTS } from './StepInputs';
 
@@ -63,8 +63,10 @@ export function StepsEditor({ control }: { control: FlowControl }): ReactElement
             />
           ))}
         </ChipRow>
+        <Text variant="preview" color="faintText">
+          {PLACEHOLDER_HELP}
+        </Text>
       </Card>
-      <Notice tone="neutral" message={PLACEHOLDER_HELP} />
     </>
   );
 }

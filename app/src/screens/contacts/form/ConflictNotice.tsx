@@ -52,5 +52,5 @@ const useStyles = themedStyles((colors) => ({
   panel: { maxHeight: '30%', backgroundColor: colors.warningSoft },
   changes: { gap: space.xxs, paddingStart: 36, paddingEnd: space.md, paddingBottom: space.md },
   change: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));

@@ -112,7 +112,7 @@ export function useContactEditor(contact: Contact): ContactEditor {
   }, [isBehind, contact]);
 
   const conflict: Conflict = {
-    changes: news,
+    changes: [...news].sort((a, b) => Number(b.contested) - Number(a.contested)),
     stoppedSave: meanwhile.stoppedAt !== '' && !contestsUnseen,
     takeTheirs: (key) => {
       const current = form.getValues();
