@@ -123,6 +123,7 @@ test('teammates see each other and their notes, until the conversation is handed
   await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await expect(bens.getByText("This conversation isn't available")).toBeVisible();
   await expect(bubble(bens, 'Hola')).toHaveCount(0);
+  await button(bens, 'Go back').click();
   await expect(page.getByText('Ben is viewing')).toBeHidden();
 
   await button(page, 'Close').click();
