@@ -50,7 +50,7 @@ test('cuts a draft to 500 characters at the end of a sentence, and shows no refu
   const sentence = 'We have it in three colours. ';
   expect(await draftFrom(sentence.repeat(30))).toBe(sentence.repeat(17).trim());
   expect(await draftFrom('word '.repeat(200))).toBe('word '.repeat(100).trim());
-  expect(await draftFrom('Agent: Sí, claro.\nCustomer: Gracias')).toBe('Sí, claro.');
+  expect(await draftFrom('Agent: "Sí, claro."\nCustomer: Gracias')).toBe('Sí, claro.');
   const apology = "I'm sorry, but I can't find that order. What is its number?";
   expect(await draftFrom(apology)).toBe(apology);
   for (const refusal of [{ refusal: 'No' }, "I'm sorry, but I can't assist with that.", ' ']) {

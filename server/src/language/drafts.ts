@@ -57,9 +57,9 @@ function promptFor(request: DraftRequest, messages: ThreadMessage[], lang: strin
   ];
 }
 
-/** A model may copy the transcript's labels, and go on to write the customer's answer too. */
+/** A model may quote its reply, copy the transcript's labels, and go on to write the customer's answer too. */
 function withoutLabels(text: string): string {
-  return text.replace(/^Agent:\s*|\s*\nCustomer:.*/gs, '');
+  return text.replace(/^Agent:\s*|\s*\nCustomer:.*/gs, '').replace(/^"([^"]*)"$/, '$1');
 }
 
 /** As many whole sentences as fit the limit. A single overlong one is cut at a space. */
