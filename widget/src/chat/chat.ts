@@ -34,7 +34,7 @@ export class Chat {
 
   /** Asked once, and only after the first message: the question must never stand between a visitor and the team. */
   get asksForDetails(): boolean {
-    return this.thread.messages.length > 0 && !this.memory.get('detailsAsked');
+    return this.thread.messages.length > 0 && !this.thread.olderCursor && !this.memory.get('detailsAsked');
   }
 
   /** What holds the chat up, while it mends itself. */

@@ -43,6 +43,7 @@
 }
 .welcome p {
   max-width: 280px;
+  text-wrap: balance;
   color: var(--second);
 }
 .older,

@@ -35,7 +35,7 @@ export class ThreadView {
     { class: 'welcome' },
     element('span', { class: 'disc' }, icon('chat')),
     element('h3', {}, 'How can we help?'),
-    element('p', {}, 'Write in any language. Our answer will be here, even if you leave and come back.'),
+    element('p', {}, 'Our answer will wait for you here, even if you leave and come back.'),
   );
   private readonly detailsForm: HTMLElement;
   private rows = new Map<string, HTMLElement>();
@@ -66,22 +66,18 @@ export class ThreadView {
   }
 
   render(): void {
-    const { thread, asksForDetails, unread } = this.chat;
+    const { thread, unread } = this.chat;
     const anchor = this.log.querySelector<HTMLElement>('.row');
     const anchorTop = anchor?.offsetTop ?? 0;
     const rows = this.currentRows();
-    setChildren(this.log, [
-      ...(thread.olderCursor ? [this.older] : []),
-      ...(rows.length > 0 ? rows : [this.welcome]),
-      ...(asksForDetails ? [this.detailsForm] : []),
-    ]);
+    setChildren(this.log, [...(thread.olderCursor ? [this.older] : []), ...(rows.length > 0 ? rows : [this.welcome])]);
     this.jump.hidden = this.isAtEnd || unread.length === 0;
     if (this.isAtEnd) this.scrollToEnd();
     else if (anchor?.isConnected) this.log.scrollTop += anchor.offsetTop - anchorTop;
   }
 
   private currentRows(): HTMLElement[] {
-    const { thread, outbox } = this.chat;
+    const { thread, outbox, asksForDetails } = this.chat;
     const previous = this.rows;
     this.rows = new Map();
     const keep = (key: string, create: () => HTMLElement): HTMLElement => {
@@ -95,6 +91,8 @@ export class ThreadView {
       if (!this.rows.has(day)) keep(day, () => element('p', { class: 'day' }, day));
       const row = keep(message.id, () => messageRow(message, this.businessName));
       row.classList.toggle('continued', continuesInto(message, thread.messages[index + 1]));
+      // It stays under the first message, so that the talk moves on past it.
+      if (index === 0 && asksForDetails) keep('details form', () => this.detailsForm);
     });
     for (const entry of outbox.entries)
       if (!this.rows.has(entry.id)) keep(`unsent ${entry.id} ${entry.refusal}`, () => unsentRow(entry, this.chat));

@@ -13,7 +13,7 @@ const STYLE = `
 body { min-height: 100dvh; display: grid; align-content: center; background: linear-gradient(150deg, var(--page) 35%, var(--wash)); color: var(--text); font: 16px/1.5 system-ui, sans-serif }
 main { width: min(100%, 560px); margin-inline: max(0px, 50vw - 500px); padding: 40px 24px 104px }
 h1 { margin: 4px 0 12px; font-size: clamp(28px, 5vw, 42px); font-weight: 800; line-height: 1.12; letter-spacing: -.02em }
-p { color: var(--second) }
+p { color: var(--second); text-wrap: pretty }
 .label { color: var(--blue); font-size: 14px; font-weight: 700 }
 ol { display: grid; gap: 10px; margin-top: 24px; padding: 0; counter-reset: step }
 li { display: grid; grid-template-columns: 32px 1fr; gap: 0 14px; padding: 16px; border: 1px solid var(--border); border-radius: 18px; background: var(--card) }
@@ -37,9 +37,9 @@ function renderPage(channelId: string): string {
 <main>
   <p class="label">A sample page</p>
   <h1>Be your own first customer</h1>
-  <p>The blue button in the corner is what visitors to your website will see.</p>
+  <p>The blue button in the corner is what your visitors will see.</p>
   <ol>
-    <li><h2>Write a message</h2><p>Any language will do. Try <q lang="es">Hola, ¿hacen envíos a Madrid?</q></p>
+    <li><h2>Write a message</h2><p>Try one in Spanish: <q lang="es">Hola, ¿hacen envíos a Madrid?</q></p>
     <li><h2>Answer it</h2><p>It is in <a href="/app/" target="_blank">your inbox</a> at once. Translate it and reply, and the answer appears here.</p>
     <li><h2>Put it on your website</h2><p>Copy one line of HTML from Settings → Channels.</p>
   </ol>
