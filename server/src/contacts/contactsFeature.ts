@@ -46,7 +46,9 @@ function contactRoutes(router: Router, services: Services): void {
     database.write(caller.workspaceId, async (tx) => currentContact(tx, (await createContact(services, tx, body)).id)),
   );
   router.handle(endpoints.updateContact, ({ caller, params, body }) =>
-    change(caller, params.id, (tx, contact) => saveContact(tx, contact, body)),
+    database.write(caller.workspaceId, async (tx) =>
+      withTags(tx.db, await saveContact(tx, await requireContact(tx.db, tx.workspaceId, params.id), body)),
+    ),
   );
   router.handle(endpoints.tagContact, ({ caller, params, body }) =>
     change(caller, params.id, async (tx, contact) => {

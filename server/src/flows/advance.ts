@@ -1,13 +1,13 @@
 import type { HoldReason } from '@live-chat-crm/contract';
-import { requireContact } from '../contacts/contacts';
 import { addTag } from '../contacts/tagging';
 import { findTag } from '../contacts/tags';
 import type { ConversationRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { queueStep, takeBackCurrent } from './botMessages';
 import { requireFlow, type Flow, type Step } from './flows';
-import { conversationOf, findHold } from './holds';
+import { findHold } from './holds';
 import { isSending, placeBefore, remainingSteps, startOfWait, waitMs } from './progress';
+import { loadRecipient, type Recipient } from './recipients';
 import type { SubscriptionRow } from './rows';
 
 type Changes = Partial<SubscriptionRow>;
@@ -39,17 +39,16 @@ async function act(
   flow: Flow,
   subscription: SubscriptionRow,
   step: Exclude<Step, { type: 'wait' }>,
+  { contact, conversation }: Recipient,
 ): Promise<Changes | null> {
-  const conversation = await conversationOf(tx.db, subscription);
   const hold = findHold(flow, step, conversation, tx.now);
   if (hold) return holdUntilFree(tx, hold, step, conversation);
 
   if (step.type === 'tag') {
-    if (await findTag(tx.db, tx.workspaceId, step.tagId))
-      await addTag(tx, await requireContact(tx.db, tx.workspaceId, subscription.contactId), step.tagId);
+    if (await findTag(tx.db, tx.workspaceId, step.tagId)) await addTag(tx, contact, step.tagId);
     return null;
   }
-  const isQueued = conversation && (await queueStep(tx, subscription, step, conversation));
+  const isQueued = conversation && (await queueStep(tx, subscription, step, contact, conversation));
   return isQueued ? { currentStepId: step.id, conversationId: conversation.id } : null;
 }
 
@@ -62,7 +61,9 @@ export async function runSteps(
   flow: Flow,
   subscription: SubscriptionRow,
   steps: Step[],
+  knownRecipient?: Recipient,
 ): Promise<SubscriptionRow> {
+  let recipient = knownRecipient;
   let waitStartedAt = startOfWait(subscription, steps[0]) ?? tx.now;
   for (const [index, step] of steps.entries()) {
     let stop: Changes | null;
@@ -71,7 +72,8 @@ export async function runSteps(
       stop = dueAt > tx.now ? { currentStepId: step.id, waitStartedAt, dueAt } : null;
       waitStartedAt = dueAt;
     } else {
-      stop = await act(tx, flow, subscription, step);
+      recipient ??= await loadRecipient(tx.db, subscription);
+      stop = await act(tx, flow, subscription, step, recipient);
       waitStartedAt = tx.now;
     }
     if (stop)
@@ -81,9 +83,13 @@ export async function runSteps(
 }
 
 /** Brings a running subscription in line with the time, its flow and its conversation. Safe to call at any moment. */
-export async function advance(tx: Tx, subscription: SubscriptionRow, knownFlow?: Flow): Promise<SubscriptionRow> {
+export async function advance(
+  tx: Tx,
+  subscription: SubscriptionRow,
+  known?: { flow: Flow; recipient: Recipient },
+): Promise<SubscriptionRow> {
   if (isSending(subscription) && !(await takeBackCurrent(tx, subscription)))
     return changeSubscription(tx, subscription, { dueAt: null });
-  const flow = knownFlow ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
-  return runSteps(tx, flow, subscription, remainingSteps(flow, subscription));
+  const flow = known?.flow ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
+  return runSteps(tx, flow, subscription, remainingSteps(flow, subscription), known?.recipient);
 }

@@ -1,7 +1,6 @@
 import { textLimitFor } from '@live-chat-crm/contract';
 import { v5 } from 'uuid';
-import { requireContact } from '../contacts/contacts';
-import type { ConversationRow, MessageRow } from '../db/tables';
+import type { ContactRow, ConversationRow, MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { appendMessage, findMessage, withdrawMessage } from '../inbox/messages';
 import { queueMessage } from '../inbox/sending';
@@ -18,9 +17,10 @@ export async function queueStep(
   tx: Tx,
   subscription: SubscriptionRow,
   step: { id: string; text: string },
+  contact: ContactRow,
   conversation: ConversationRow,
 ): Promise<boolean> {
-  const text = renderTemplate(step.text, await requireContact(tx.db, tx.workspaceId, subscription.contactId));
+  const text = renderTemplate(step.text, contact);
   if (text === '') return false;
 
   const id = messageIdOf(subscription, step.id);

@@ -6,7 +6,7 @@ import { asksToStop } from '../inbox/optOut';
 import { advance, runSteps } from './advance';
 import { takeBack } from './botMessages';
 import { createFlow, ONBOARDING } from './editing';
-import { requireFlow } from './flows';
+import { toFlow, type Flow } from './flows';
 import { findHold } from './holds';
 import { isSending, remainingSteps } from './progress';
 import type { SubscriptionRow } from './rows';
@@ -54,21 +54,29 @@ async function holdForPause(tx: Tx, conversation: ConversationRow): Promise<void
 }
 
 /** Undefined if the subscription has ended since it queued the message. */
-function findSender({ db }: Tx, { subscriptionId, stepId }: MessageRow): Promise<SubscriptionRow | undefined> {
-  return db
+async function findSender(
+  { db }: Tx,
+  { subscriptionId, stepId }: MessageRow,
+): Promise<{ subscription: SubscriptionRow; flow: Flow } | undefined> {
+  const row = await db
     .selectFrom('flowSubscriptions')
-    .selectAll()
-    .where('id', '=', subscriptionId)
+    .innerJoin('flows', 'flows.id', 'flowId')
+    .innerJoin('workspaces', 'workspaces.id', 'flows.workspaceId')
+    .selectAll('flowSubscriptions')
+    .select(['flows.name', 'description', 'active', 'startsOn', 'stopOnReply', 'steps', 'lastStepId', 'flowsSuspended'])
+    .where('flowSubscriptions.id', '=', subscriptionId)
     .where('currentStepId', '=', stepId)
     .executeTakeFirst();
+  return row && { subscription: row, flow: toFlow({ ...row, id: row.flowId }) };
 }
 
 async function withdrawIfHeld(tx: Tx, message: MessageRow, conversation: ConversationRow): Promise<boolean> {
+  // A person has retried it.
   if (message.subscriptionId === null) return false;
-  const subscription = await findSender(tx, message);
-  if (!subscription) return takeBack(tx, message);
+  const sender = await findSender(tx, message);
+  if (!sender) return takeBack(tx, message);
 
-  const flow = await requireFlow(tx.db, tx.workspaceId, subscription.flowId);
+  const { subscription, flow } = sender;
   const step = flow.steps.find(({ id }) => id === message.stepId);
   const mayLeave = step && !findHold(flow, step, conversation, tx.now);
   if (mayLeave || !(await takeBack(tx, message))) return false;
@@ -78,9 +86,9 @@ async function withdrawIfHeld(tx: Tx, message: MessageRow, conversation: Convers
 
 /** A failed message is passed too: it stays in the thread with its Retry, and the flow never sends it again. */
 async function passSend(tx: Tx, message: MessageRow): Promise<void> {
-  const subscription = message.subscriptionId && (await findSender(tx, message));
-  if (!subscription) return;
-  const flow = await requireFlow(tx.db, tx.workspaceId, subscription.flowId);
+  const sender = await findSender(tx, message);
+  if (!sender) return;
+  const { subscription, flow } = sender;
   const later = remainingSteps(flow, subscription).filter(({ id }) => id !== message.stepId);
   await runSteps(tx, flow, subscription, later);
 }

@@ -1,5 +1,5 @@
 import type { FlowStep, FlowTrigger, SmartFlow } from '@live-chat-crm/contract';
-import type { Db } from '../db/tables';
+import type { Db, Flag } from '../db/tables';
 import { notFound } from '../http/apiError';
 import type { FlowRow } from './rows';
 
@@ -26,6 +26,10 @@ export function toSmartFlow(row: FlowRow): SmartFlow & { steps: Step[] } {
   };
 }
 
+export function toFlow(row: FlowRow & { flowsSuspended: Flag }): Flow {
+  return { ...toSmartFlow(row), lastStepId: row.lastStepId, suspended: row.flowsSuspended === 1 };
+}
+
 export async function findFlow(db: Db, workspaceId: string, id: string): Promise<Flow | undefined> {
   const row = await db
     .selectFrom('flows')
@@ -34,8 +38,7 @@ export async function findFlow(db: Db, workspaceId: string, id: string): Promise
     .select('flowsSuspended')
     .where('flows.id', '=', id)
     .executeTakeFirst();
-  if (row?.workspaceId !== workspaceId) return undefined;
-  return { ...toSmartFlow(row), lastStepId: row.lastStepId, suspended: row.flowsSuspended === 1 };
+  return row?.workspaceId === workspaceId ? toFlow(row) : undefined;
 }
 
 export async function requireFlow(db: Db, workspaceId: string, id: string): Promise<Flow> {

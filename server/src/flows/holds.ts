@@ -1,20 +1,10 @@
 import type { HoldReason } from '@live-chat-crm/contract';
-import type { ConversationRow, Db } from '../db/tables';
+import type { ConversationRow } from '../db/tables';
 import { isPausedAt } from '../inbox/automationPause';
-import { conversationsOfContact, readConversation } from '../inbox/conversations';
 import { findSendBar } from '../inbox/sending';
 import type { Flow, Step } from './flows';
-import type { SubscriptionRow } from './rows';
 
 const BAR_REASONS = { opted_out: 'optedOut', window_closed: 'windowClosed' } as const;
-
-/** The one that it is pinned to or, before its first send, the contact's most recently active. */
-export async function conversationOf(
-  db: Db,
-  { conversationId, contactId }: SubscriptionRow,
-): Promise<ConversationRow | undefined> {
-  return conversationId ? readConversation(db, conversationId) : (await conversationsOfContact(db, contactId))[0];
-}
 
 /** Why a step cannot run at a time, if there is a reason. A pause holds any step; only a send needs a way out. */
 export function findHold(

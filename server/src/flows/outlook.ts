@@ -2,8 +2,9 @@ import { canSee, type FlowSubscription, type HoldReason, type Viewer } from '@li
 import { isoTime } from '../clock';
 import type { ConversationRow, Db } from '../db/tables';
 import { requireFlow, type Flow, type Step } from './flows';
-import { conversationOf, findHold } from './holds';
+import { findHold } from './holds';
 import { remainingSteps, startOfWait, waitMs } from './progress';
+import { loadRecipient } from './recipients';
 import type { SubscriptionRow } from './rows';
 
 type Outlook = Pick<FlowSubscription, 'state' | 'stepNumber' | 'nextStepAt' | 'holdReason'>;
@@ -59,7 +60,7 @@ export async function describeSubscription(
   now: number,
 ): Promise<FlowSubscription> {
   const flow = await requireFlow(db, subscription.workspaceId, subscription.flowId);
-  const conversation = await conversationOf(db, subscription);
+  const { conversation } = await loadRecipient(db, subscription);
   const outlook = outlookOf(flow, subscription, conversation, now);
   const isInSight = conversation !== undefined && canSee(viewer, conversation.assigneeId);
   const hidesHold = !isInSight && CONVERSATION_HOLDS.some((reason) => reason === outlook.holdReason);

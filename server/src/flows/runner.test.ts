@@ -6,7 +6,7 @@ import { startTestServer } from '../testing/startTestServer';
 import { suspendRunningFlows } from './suspension';
 import { at, send, settle, startFlowDesk, subscriber, wait } from './testing/flowDesk';
 
-const CUSTOMERS = Array.from({ length: 45 }, (_, index) => `c${index}`);
+const CUSTOMERS = Array.from({ length: 60 }, (_, index) => `c${index}`);
 
 /** More subscribers than one transaction runs, all due at 11:00. */
 async function startCampaign() {

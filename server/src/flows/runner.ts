@@ -5,13 +5,14 @@ import type { Services } from '../services';
 import { Worker } from '../worker';
 import { advance, changeSubscription } from './advance';
 import { requireFlow, type Flow } from './flows';
+import { loadRecipients } from './recipients';
 import type { SubscriptionRow } from './rows';
 
 /** Few, because every other write in the workspace waits for the transaction that runs them. */
-const STEPS_PER_WRITE = 20;
+const STEPS_PER_WRITE = 50;
 
 /** Read inside the write, so no other node has run them meanwhile. */
-function findDue({ db, workspaceId, now }: Tx, limit: number): Promise<SubscriptionRow[]> {
+function findDue({ db, workspaceId, now }: Tx): Promise<SubscriptionRow[]> {
   return db
     .selectFrom('flowSubscriptions')
     .selectAll()
@@ -19,7 +20,7 @@ function findDue({ db, workspaceId, now }: Tx, limit: number): Promise<Subscript
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
     .orderBy('id')
-    .limit(limit)
+    .limit(STEPS_PER_WRITE)
     .execute();
 }
 
@@ -53,12 +54,15 @@ class StepFault extends Error {
 }
 
 async function runSomeDue(tx: Tx): Promise<void> {
+  const due = await findDue(tx);
+  if (due.length === 0) return;
+  const recipientOf = await loadRecipients(tx.db, due);
   const flows = new Map<string, Flow>();
-  for (const subscription of await findDue(tx, STEPS_PER_WRITE)) {
+  for (const subscription of due) {
     try {
       const flow = flows.get(subscription.flowId) ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
       flows.set(flow.id, flow);
-      await advance(tx, subscription, flow);
+      await advance(tx, subscription, { flow, recipient: recipientOf(subscription) });
     } catch (cause) {
       throw new StepFault(subscription.id, cause);
     }
@@ -73,7 +77,7 @@ async function runWorkspace({ database, log }: Services, workspaceId: string): P
     if (!(err instanceof StepFault)) throw err;
     log.error({ err: err.cause, subscriptionId: err.subscriptionId }, err.message);
     await database.write(workspaceId, async (tx) => {
-      const failed = (await findDue(tx, STEPS_PER_WRITE)).find(({ id }) => id === err.subscriptionId);
+      const failed = (await findDue(tx)).find(({ id }) => id === err.subscriptionId);
       if (failed) await changeSubscription(tx, failed, { dueAt: tx.now + MINUTE });
     });
   }

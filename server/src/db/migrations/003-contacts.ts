@@ -19,7 +19,7 @@ create table contacts (
   "updatedAt" bigint not null,
   revision bigint not null
 );
-create index "contactsByName" on contacts ("workspaceId", "sortName", id, "searchText") where "mergedIntoId" is null;
+create index "contactsByName" on contacts ("workspaceId", "sortName", id, "searchText", "mergedIntoId") where "mergedIntoId" is null;
 create index "contactsByPhone" on contacts (phone, "workspaceId") where phone is not null;
 
 create table "contactFieldNames" (
