@@ -1,7 +1,7 @@
 import { endpoints, type Channel } from '@live-chat-crm/contract';
 import type { Caller } from '../auth/sessions';
 import { requireContact } from '../contacts/contacts';
-import { readCursor, textCursor, toPage, wholeList } from '../db/paging';
+import { pageById, wholeList } from '../db/paging';
 import type { ChannelRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import type { Router } from '../http/router';
@@ -37,21 +37,9 @@ function settingsRoutes(router: Router, services: Services): void {
       })),
     ),
   );
-  router.handle(endpoints.listChannels, async ({ caller, query }) => {
-    const rows = await database.read
-      .selectFrom('channels')
-      .selectAll()
-      .where('workspaceId', '=', caller.workspaceId)
-      .where('id', '>', readCursor(query.cursor, textCursor) ?? '')
-      .orderBy('id')
-      .limit(query.limit + 1)
-      .execute();
-    return toPage(
-      rows,
-      query.limit,
-      (row) => row.id,
-      (row) => toChannel(services, channels.open(row), caller.role),
-    );
+  router.handle(endpoints.listChannels, ({ caller, query }) => {
+    const rows = database.read.selectFrom('channels').selectAll().where('workspaceId', '=', caller.workspaceId);
+    return pageById(rows, query, (row) => toChannel(services, channels.open(row), caller.role));
   });
   router.handle(endpoints.createChannel, ({ caller, body }) =>
     saveAndCheck(caller, (tx) => createChannel(services, tx, body)),

@@ -7,7 +7,7 @@ const ANSWER_BYTES = 16 * 1024 * 1024;
 /** The largest file that any provider passes on. */
 const MEDIA_BYTES = 100 * 1024 * 1024;
 
-export interface ApiAnswer {
+interface ApiAnswer {
   status: number;
   /** Undefined unless it is JSON. */
   json: unknown;

@@ -1,4 +1,5 @@
-import { storableText, type Page } from '@live-chat-crm/contract';
+import { storableText, type Page, type PageQuery } from '@live-chat-crm/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { invalid } from '../http/apiError';
 
@@ -27,6 +28,21 @@ export function toPage<Row, Item>(
     items: rows.slice(0, limit).map((row) => toItem(row)),
     nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
+}
+
+/** One page of a query's rows, in the order of their ids, which is that of their age. */
+export async function pageById<Tables, Table extends keyof Tables, Row extends { id: string }, Item>(
+  rows: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, limit }: PageQuery,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const id = sql.ref<string>('id');
+  const found = await rows
+    .where(id, '>', readCursor(cursor, textCursor) ?? '')
+    .orderBy(id)
+    .limit(limit + 1)
+    .execute();
+  return toPage(found as Row[], limit, (row) => row.id, toItem);
 }
 
 export function wholeList<Item>(items: Item[]): Page<Item> {

@@ -13,7 +13,7 @@ export const graphErrorSchema = z.object({
   is_transient: maybe(z.boolean()),
   error_data: maybe(z.object({ details: maybeText })),
 });
-export type GraphError = z.infer<typeof graphErrorSchema>;
+type GraphError = z.infer<typeof graphErrorSchema>;
 
 interface Rule {
   kind: FaultKind;

@@ -7,7 +7,7 @@ import type { SendLimits } from '../transport';
 const IMAGE_LINK_MS = 30 * DAY;
 const graphemes = new Intl.Segmenter();
 
-export interface PlannedPart {
+interface PlannedPart {
   text: string;
   hasImage: boolean;
 }

@@ -1,7 +1,7 @@
 import type { TestServer, TestServerOptions } from '../../testing/testServer';
 
 /** A message as a customer's device shows it. Customers are numbered from 1; the stand-in makes up their ids. */
-export interface Received {
+interface Received {
   customer: number;
   text: string;
   image?: Buffer;
@@ -16,7 +16,7 @@ export interface Received {
 export type Behaviour = 'working' | 'refusing' | 'down' | 'silent';
 
 /** The far end of one channel, as the shared suite drives it. */
-export interface ProviderStandIn {
+interface ProviderStandIn {
   /** A customer writes. The same `serial` again is a redelivery. It may resolve before the server has the message. */
   write(customer: number, text: string, serial: number): Promise<unknown>;
   /** What the customers have got so far, in order. */
@@ -31,7 +31,7 @@ export interface ProviderStandIn {
   attempts?(): number;
 }
 
-export interface Capabilities {
+interface Capabilities {
   /** Inbound messages carry an id. Without one, a repeat must be kept, as a customer may say a thing twice. */
   inboundIds: boolean;
   inboundImages: boolean;
