@@ -1,13 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askToDiscard } from '../../components/askToDiscard';
 import { retryMessage, useSynced, type OutboxEntry } from '../../store';
 import { space } from '../../theme';
-import { Button, Card, Notice, Sheet, Text, toast } from '../../ui';
+import { Button, Card, Notice, Sheet, Text } from '../../ui';
+import { copyText } from '../conversation/feedback';
 
 function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
-  const copy = (): void => void setStringAsync(entry.text).then(() => toast.success('Copied'));
+  const copy = (): void => void copyText(entry.text);
   return (
     <Card>
       <View style={styles.texts}>
