@@ -141,11 +141,21 @@ test('the Contacts tab scrolls on, searches, filters and creates, and a new cont
   expect(sms.delivered).toMatchObject([{ to: '+447400123456', text: 'Hello Amir' }]);
 });
 
-test('an admin merges a duplicate after a preview', async ({ page, server, gateway }) => {
+test("an admin merges a duplicate after a preview, and an agent's edit of it carries over", async ({
+  page,
+  server,
+  gateway,
+  openBrowser,
+}) => {
   const { contactId } = await gateway.open('lucia_m', 'Hola');
   await addTag(server, 'vip', { id: contactId });
-  await addContact(server, { name: 'Lucía Martín', email: 'lucia@example.com' });
-  await openContact(page, server, 'Lucía Martín');
+  const kept = await addContact(server, { name: 'Lucía Martín', email: 'lucia@example.com' });
+  const ben = await openBrowser();
+  await Promise.all([
+    openContact(page, server, 'Lucía Martín'),
+    openContact(ben, server, 'lucia_m', await server.addMember('Ben')),
+  ]);
+  await field(ben, 'Company').fill('Acme');
   await button(page, 'Merge a duplicate').click();
   await button(page, /^lucia_m/).click();
   await expect(shownText(page, '1 conversation and 0 Smart Flows')).toBeVisible();
@@ -156,4 +166,11 @@ test('an admin merges a duplicate after a preview', async ({ page, server, gatew
   await expect(button(page, /^Telegram.*Hola$/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByTestId('contact-row')).toHaveText([/Lucía Martín/]);
+
+  await expect(field(ben, 'Name')).toHaveValue('Lucía Martín');
+  await button(ben, 'Save').click();
+  await expect(button(ben, 'Save')).toBeHidden();
+  expect(await readContact(server, kept)).toMatchObject({ company: 'Acme', email: 'lucia@example.com' });
+  await ben.reload();
+  await expect(field(ben, 'Name')).toHaveValue('Lucía Martín');
 });

@@ -58,13 +58,13 @@ function ContactPage({
   conversations,
   loading,
 }: OpenContact & { contact: Contact }): ReactElement {
-  const { id: contactId, mergedIntoId } = contact;
-  const navigation = useNavigation<ScreenProps<'Contact'>['navigation']>();
+  const contactId = contact.id;
+  const { navigate } = useNavigation();
   const isAdmin = useMe().role === 'admin';
   const editor = useContactEditor(contact);
   useLeaveGuard(editor.edited);
 
-  const actions = mergedIntoId === null && (
+  const actions = (
     <>
       <MessageButton contact={contact} conversations={conversations} style={styles.action} />
       <Button
@@ -80,30 +80,21 @@ function ContactPage({
 
   return (
     <>
-      {mergedIntoId !== null && (
-        <Notice
-          strip
-          tone="accent"
-          icon={Merge}
-          message="This contact was merged into another."
-          action={{ title: 'Open it', onPress: () => navigation.replace('Contact', { contactId: mergedIntoId }) }}
-        />
-      )}
       {editor.conflict && <ConflictNotice {...editor.conflict} />}
       <FormScroll>
         <ContactSummary contact={contact} actions={actions} />
-        {mergedIntoId === null && <TagsCard contact={contact} />}
-        {mergedIntoId === null && <FlowsCard contactId={contactId} subscriptions={subscriptions} loading={loading} />}
+        <TagsCard contact={contact} />
+        <FlowsCard contactId={contactId} subscriptions={subscriptions} loading={loading} />
         <DetailsCard form={editor.form} />
         <CustomFieldsCard form={editor.form} />
-        {mergedIntoId === null && <ConversationsCard conversations={conversations} loading={loading} />}
-        {mergedIntoId === null && isAdmin && (
+        <ConversationsCard conversations={conversations} loading={loading} />
+        {isAdmin && (
           <RowGroup>
             <ListRow
               icon={Merge}
               title="Merge a duplicate"
               hint="Bring another contact into this one"
-              onPress={() => navigation.navigate('MergeContact', { contactId })}
+              onPress={() => navigate('MergeContact', { contactId })}
             />
           </RowGroup>
         )}
@@ -113,21 +104,33 @@ function ContactPage({
   );
 }
 
-export function ContactScreen({ route }: ScreenProps<'Contact'>): ReactElement {
-  const { contactId } = route.params;
+/** A contact that is merged away gives its place, and any unsaved edits, to the one that took it in. */
+function FollowedContact({ askedId }: { askedId: string }): ReactElement {
+  const [contactId, setContactId] = useState(askedId);
   const opened = useContact(contactId);
-  // A server reset empties the cache for a moment, which must not cost the form what was typed.
-  const [lastSeen, setLastSeen] = useState(opened.contact);
-  if (opened.contact && opened.contact !== lastSeen) setLastSeen(opened.contact);
-  const contact = opened.contact ?? (lastSeen?.id === contactId ? lastSeen : undefined);
+  if (opened.contact?.mergedIntoId) setContactId(opened.contact.mergedIntoId);
+  // The cache has no contact for a moment after a merge or a server reset, which must not cost the form its text.
+  const [contact, setContact] = useState(opened.contact);
+  if (opened.contact && opened.contact !== contact) setContact(opened.contact);
 
+  if (!contact && opened.error === null) return <SkeletonRows label="Loading contact" />;
+  if (!contact) return <ErrorView message={explain(opened.error)} onRetry={opened.reload} />;
+  return (
+    <>
+      {contactId !== askedId && (
+        <Notice strip tone="accent" icon={Merge} message="The contact that you opened was merged into this one." />
+      )}
+      <ContactPage {...opened} contact={contact} />
+    </>
+  );
+}
+
+export function ContactScreen({ route: { params } }: ScreenProps<'Contact'>): ReactElement {
   return (
     <Screen>
       <Header title="Contact" />
       <OfflineBanner />
-      {contact && <ContactPage key={contactId} {...opened} contact={contact} />}
-      {!contact && opened.error === null && <SkeletonRows label="Loading contact" />}
-      {!contact && opened.error !== null && <ErrorView message={explain(opened.error)} onRetry={opened.reload} />}
+      <FollowedContact key={params.contactId} askedId={params.contactId} />
     </Screen>
   );
 }

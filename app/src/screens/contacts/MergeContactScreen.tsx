@@ -2,6 +2,7 @@ import { LIMITS, type Contact } from '@live-chat-crm/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { returnToContact } from '../../navigation/returnToContact';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContact } from '../../store';
 import { space } from '../../theme';
@@ -23,7 +24,7 @@ export function MergeContactScreen({ navigation, route }: ScreenProps<'MergeCont
           target={contact}
           source={source}
           onCancel={() => setSource(undefined)}
-          onMerged={() => navigation.popTo('Contact', { contactId })}
+          onMerged={() => returnToContact(navigation, contactId)}
         />
       ) : (
         <>

@@ -5,6 +5,7 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useAttempt } from '../../hooks/useAttempt';
+import { returnToContact } from '../../navigation/returnToContact';
 import type { ScreenProps } from '../../navigation/routes';
 import { call, useContact, useFlows, useMe } from '../../store';
 import { Badge, EmptyView, FormScroll, Header, Screen, toast } from '../../ui';
@@ -21,7 +22,7 @@ export function FlowPickerScreen({ navigation, route }: ScreenProps<'FlowPicker'
     if (again) await call(endpoints.restartSubscription, { params: { id: contactId, flowId } });
     else await call(endpoints.subscribe, { params: { id: contactId }, body: { flowId } });
     toast.success(`Subscribed to ${name}`);
-    if (navigation.isFocused()) navigation.popTo('Contact', { contactId });
+    returnToContact(navigation, contactId);
   }
 
   function cardOf(flow: SmartFlow): ReactElement {

@@ -105,7 +105,7 @@ export function useContactEditor(contact: Contact): ContactEditor {
     }));
   });
   // A save's own event can overtake its reply, and must not pass for a teammate's.
-  const isBehind = !submission.busy && contact.updatedAt !== base.updatedAt;
+  const isBehind = !submission.busy && (contact.updatedAt !== base.updatedAt || contact.id !== base.id);
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the base must move with the form, which is outside React
     if (isBehind) takeIn(contact);
