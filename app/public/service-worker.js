@@ -1,5 +1,3 @@
-/* global self, caches */
-
 // Keeps the page and its scripts, so the app starts offline. The app caches its own data; API calls pass by.
 const CACHE = 'live-chat-crm';
 const PAGE = self.registration.scope;

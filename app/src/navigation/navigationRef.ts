@@ -12,7 +12,7 @@ export function showConversation(conversationId: string): void {
 }
 
 export function showWaitingConversation(): void {
-  if (!waitingId || !navigationRef.isReady() || !navigationRef.getRootState().routeNames.includes('Conversation'))
+  if (!waitingId || !navigationRef.isReady() || !navigationRef.getRootState()?.routeNames.includes('Conversation'))
     return;
   const conversationId = waitingId;
   waitingId = undefined;
