@@ -45,7 +45,7 @@ export function CredentialsForm({ serverUrl, onChangeServer }: Props): ReactElem
       <ErrorText>{problem}</ErrorText>
       <Button title="Sign in" size="large" busy={busy} onPress={submit} />
       <Text variant="preview" color="secondText" centered>
-        Forgot your password? Your admin can send a reset link.
+        Your admin can reset a forgotten password.
       </Text>
       {onChangeServer && (
         <Button
