@@ -1,6 +1,6 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../config';
 import { inTransaction, type Engine } from './engine';
@@ -8,7 +8,7 @@ import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'crm.sqlite';
 
-function connect(file: string): Db {
+function openConnection(file: string): SqliteDatabase {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   // In WAL mode the default is NORMAL, which can lose acknowledged commits in a power cut.
@@ -18,12 +18,16 @@ function connect(file: string): Db {
     max: 500,
     memoMethod: (text) => connection.prepare(text),
   });
-  const database = { prepare: (text: string) => statements.memo(text), close: () => connection.close() };
-  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+}
+
+/** Opens on first use, since Kysely closes only a connection that it has used. */
+function connect(file: string): Db {
+  return new Kysely<Tables>({ dialect: new SqliteDialect({ database: () => Promise.resolve(openConnection(file)) }) });
 }
 
 /** The operating system frees this lock when the process dies, so a crash leaves nothing to clean up. */
-function lockOutOtherServers(dataDir: string): Sqlite.Database {
+export function lockOutOtherServers(dataDir: string): Sqlite.Database {
   const lock = new Sqlite(path.join(dataDir, 'server.lock'), { timeout: 0 });
   try {
     return lock.exec('begin exclusive');
@@ -34,9 +38,7 @@ function lockOutOtherServers(dataDir: string): Sqlite.Database {
   }
 }
 
-export function openSqlite(dataDir: string, asServer: boolean): Engine {
-  const lock = asServer ? lockOutOtherServers(dataDir) : null;
-  const file = path.join(dataDir, SQLITE_FILE);
+export function openSqliteFile(file: string, lock?: Sqlite.Database): Engine {
   const writer = connect(file);
   const read = connect(file);
   return {
@@ -50,4 +52,8 @@ export function openSqlite(dataDir: string, asServer: boolean): Engine {
       lock?.close();
     },
   };
+}
+
+export function openSqlite(dataDir: string, asServer: boolean): Engine {
+  return openSqliteFile(path.join(dataDir, SQLITE_FILE), asServer ? lockOutOtherServers(dataDir) : undefined);
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { notFound } from '../http/apiError';
 import type { Feature, Services } from '../services';
 import { receiveImage } from './images';
+import { mediaPath } from './mediaStore';
 
 /** Anything else is a download, so that a customer's file never runs as a page. */
 const SHOWN_INLINE = /^(image\/(jpeg|png|webp|gif)|(audio|video)\/[a-z0-9.-]+)$/;
@@ -44,7 +45,7 @@ export function mediaFeature({ media }: Services): Feature {
               "default-src 'none'; media-src 'self'; style-src 'unsafe-inline'; sandbox allow-same-origin allow-downloads",
             )
             .header('cache-control', 'private, max-age=43200')
-            .sendFile(media.relativePath(hash), { cacheControl: false, contentType: false });
+            .sendFile(mediaPath(hash), { cacheControl: false, contentType: false });
         });
       });
     },

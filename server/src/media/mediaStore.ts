@@ -34,6 +34,11 @@ export interface Uploader {
   id: string;
 }
 
+/** Where a file is, under the media folder. */
+export function mediaPath(hash: string): string {
+  return `${hash.slice(0, 2)}/${hash}`;
+}
+
 /** Files named by their content, and the signed links that serve them. */
 export class MediaStore {
   readonly root: string;
@@ -42,12 +47,8 @@ export class MediaStore {
     this.root = path.join(services.config.dataDir, MEDIA_FOLDER);
   }
 
-  relativePath(hash: string): string {
-    return `${hash.slice(0, 2)}/${hash}`;
-  }
-
   read(hash: string): Promise<Buffer> {
-    return readFile(path.join(this.root, this.relativePath(hash)));
+    return readFile(path.join(this.root, mediaPath(hash)));
   }
 
   async store(uploader: Uploader, bytes: Buffer, facts: FileFacts): Promise<Upload> {
@@ -68,7 +69,7 @@ export class MediaStore {
         })
         .execute(),
     );
-    const file = path.join(this.root, this.relativePath(hash));
+    const file = path.join(this.root, mediaPath(hash));
     await mkdir(path.dirname(file), { recursive: true });
     await writeFile(`${file}.${upload.id}`, bytes, { flush: true });
     await rename(`${file}.${upload.id}`, file);
@@ -101,7 +102,7 @@ export class MediaStore {
       .unionAll(db.selectFrom('users').select('id').where('avatarHash', '=', hash))
       .limit(1)
       .executeTakeFirst();
-    if (!use) await rm(path.join(this.root, this.relativePath(hash)), { force: true });
+    if (!use) await rm(path.join(this.root, mediaPath(hash)), { force: true });
   }
 
   async pruneUploads(workspaceId: string): Promise<void> {

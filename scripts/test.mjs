@@ -1,0 +1,50 @@
+// Runs every check, in two lanes. A part whose program is missing is skipped, which under CI=true is a failure.
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { buildIfNeeded } from './bundles.mjs';
+import { installIfNeeded, ROOT, run, step } from './steps.mjs';
+
+const tally = { passed: 0, failed: 0, skipped: 0 };
+
+async function check(title, [command, ...args], { cwd, needs } = {}) {
+  if (needs && !needs.found) {
+    console.log(`${title}: skipped. Install ${needs.install}`);
+    tally[process.env.CI === 'true' ? 'failed' : 'skipped'] += 1;
+    return;
+  }
+  const { code, output } = await step(title, () => run(command, args, { cwd }));
+  console.log(`${output}\n${title}: ${code === 0 ? 'passed' : 'FAILED'}\n`);
+  tally[code === 0 ? 'passed' : 'failed'] += 1;
+}
+
+const isOnPath = (program) =>
+  process.env.PATH.split(path.delimiter).some((folder) => existsSync(path.join(folder, program)));
+const postgres = {
+  found: isOnPath('initdb') || existsSync('/usr/lib/postgresql'),
+  install: 'PostgreSQL (apt-get install postgresql)',
+};
+const chromium = {
+  found: Boolean(process.env.CHROMIUM_PATH) || isOnPath('chromium'),
+  install: 'Chromium (apt-get install chromium), or set CHROMIUM_PATH',
+};
+
+async function checkSources() {
+  await check('Lint', ['eslint', '.']);
+  for (const project of ['contract', 'server', 'widget', 'app'])
+    await check(`Types: ${project}`, ['tsc', '-p', project]);
+  await check('Phone bundles and native projects', ['node', 'scripts/check-phone-build.mjs']);
+}
+
+async function checkServer() {
+  await buildIfNeeded();
+  await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
+  await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
+}
+
+await installIfNeeded();
+await Promise.all([checkSources(), checkServer()]);
+await check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') });
+await check('Browser', ['playwright', 'test'], { needs: chromium });
+
+console.log(`Parts: ${tally.passed} passed, ${tally.failed} failed, ${tally.skipped} skipped`);
+process.exitCode = tally.failed > 0 ? 1 : 0;
