@@ -39,6 +39,7 @@ async function checkServer() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
+  await check('Installed package', ['node', 'scripts/check-package.mjs']);
 }
 
 await installIfNeeded();
