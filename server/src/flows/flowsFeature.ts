@@ -1,7 +1,7 @@
 import { endpoints, type FlowSubscription } from '@live-chat-crm/contract';
 import type { Caller } from '../auth/sessions';
 import { requireContact } from '../contacts/contacts';
-import { readCursor, textCursor, toPage } from '../db/paging';
+import { pageById, readCursor, textCursor, toPage } from '../db/paging';
 import { ApiError, notFound } from '../http/apiError';
 import type { Router } from '../http/router';
 import { idFrames, recordFrames } from '../realtime/frameSource';
@@ -16,17 +16,13 @@ import { deleteSubscription, findSubscription, startSubscription } from './subsc
 import { Triggers } from './triggers';
 
 function flowRoutes(router: Router, { database }: Services): void {
-  router.handle(endpoints.listFlows, async ({ caller, query }) => {
-    const rows = await database.read
-      .selectFrom('flows')
-      .selectAll()
-      .where('workspaceId', '=', caller.workspaceId)
-      .where('id', '>', readCursor(query.cursor, textCursor) ?? '')
-      .orderBy('id')
-      .limit(query.limit + 1)
-      .execute();
-    return toPage(rows, query.limit, (row) => row.id, toSmartFlow);
-  });
+  router.handle(endpoints.listFlows, ({ caller, query }) =>
+    pageById(
+      database.read.selectFrom('flows').selectAll().where('workspaceId', '=', caller.workspaceId),
+      query,
+      toSmartFlow,
+    ),
+  );
   router.handle(endpoints.createFlow, ({ caller, body }) =>
     database.write(caller.workspaceId, (tx) => createFlow(tx, body)),
   );

@@ -23,8 +23,8 @@ create table conversations (
   "activitySeq" bigint not null,
   revision bigint not null
 );
-create index "inboxOrder" on conversations ("workspaceId", status, "activitySeq");
-create index "inboxOrderByAssignee" on conversations ("workspaceId", "assigneeId", status, "activitySeq");
+create index "inboxOrder" on conversations ("workspaceId", status, "activitySeq", "channelType", "unreadCount", "searchText");
+create index "inboxOrderByAssignee" on conversations ("workspaceId", "assigneeId", status, "activitySeq", "channelType", "unreadCount", "searchText");
 create index "conversationsByContact" on conversations ("contactId");
 
 create table identities (
