@@ -36,19 +36,24 @@ export function realtimeFeature(services: Services, sources: FrameSource[]): Fea
   const handshakes = new WeakMap<FastifyRequest, Handshake>();
   let pulse: NodeJS.Timeout | undefined;
 
-  async function answer(subscriber: Subscriber, frame: ClientFrame | null): Promise<void> {
-    if (frame?.type === 'ping') subscriber.sendHeartbeat();
-    if (frame?.type !== 'viewing') return;
-    const conversation = frame.conversationId
-      ? await findVisibleConversation(database.read, subscriber.viewer, frame.conversationId)
+  async function view(subscriber: Subscriber, conversationId: string | null): Promise<void> {
+    const conversation = conversationId
+      ? await findVisibleConversation(database.read, subscriber.viewer, conversationId)
       : undefined;
     if (subscriber.isOpen) presence.view(subscriber, conversation?.id ?? null);
+  }
+
+  async function answer(subscriber: Subscriber, frame: ClientFrame | null): Promise<void> {
+    if (frame?.type === 'ping') subscriber.sendHeartbeat();
+    if (frame?.type === 'viewing') await view(subscriber, frame.conversationId);
   }
 
   function serve(socket: WebSocket, request: FastifyRequest): void {
     const handshake = handshakes.get(request);
     if (!handshake) return socket.terminate();
-    const subscriber = new Subscriber(socket, request.raw.socket, handshake.caller, handshake.after);
+    const subscriber: Subscriber = new Subscriber(socket, request.raw.socket, handshake.caller, handshake.after, () => {
+      turn = turn.then(() => view(subscriber, subscriber.viewing)).catch(drop);
+    });
     const drop = (err: unknown): void => {
       log.warn({ err }, 'A socket was dropped');
       socket.terminate();

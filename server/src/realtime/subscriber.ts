@@ -34,6 +34,8 @@ export class Subscriber {
     private readonly stream: Duplex,
     public viewer: Caller,
     public upTo: number,
+    /** Called when the conversation on its screen may have left its sight. */
+    private readonly onSightChanged: () => void,
   ) {
     socket.on('pong', () => (this.answeredPing = true));
   }
@@ -43,7 +45,7 @@ export class Subscriber {
   }
 
   send(frame: ServerFrame): void {
-    if (frame.type === 'conversation.removed' && frame.conversationId === this.viewing) this.viewing = null;
+    if (this.viewing && (frame.type === 'conversation.removed' || frame.type === 'reset')) this.onSightChanged();
     if (this.socket.bufferedAmount > BACKLOG_BYTES) this.socket.terminate();
     if (this.isOpen) this.socket.send(encode(frame), { binary: false });
   }
