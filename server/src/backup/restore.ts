@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { extract } from 'tar';
@@ -15,13 +15,14 @@ import { BACKUP_FORMAT, MANIFEST_FILE } from './backup';
 import { copyToPostgres } from './copyTables';
 import { withPostgres } from './withPostgres';
 
-async function unpack(source: string, staging: string): Promise<void> {
-  const { format } = await extract({ file: source, cwd: staging, strict: true, preserveOwner: false })
-    .then(async () => JSON.parse(await readFile(path.join(staging, MANIFEST_FILE), 'utf8')) as { format: number })
-    .catch((error: Error) => {
-      throw new OperatorError(`${source} is not a whole backup: ${error.message}`);
-    });
-  if (format > BACKUP_FORMAT) throw new OperatorError('This backup is from a newer release: upgrade live-chat-crm');
+/** Synchronous, since tar otherwise goes on writing files after it has reported damage. */
+function unpack(source: string, staging: string): { format: number } {
+  try {
+    extract({ file: source, cwd: staging, sync: true, strict: true, preserveOwner: false });
+    return JSON.parse(readFileSync(path.join(staging, MANIFEST_FILE), 'utf8')) as { format: number };
+  } catch (error) {
+    throw new OperatorError(`${source} is not a whole backup: ${(error as Error).message}`);
+  }
 }
 
 /** The lost server went on after the backup. Nothing that it may have done since is done again. */
@@ -51,7 +52,8 @@ export async function restoreBackup(config: Config, source: string): Promise<voi
 
   const staging = await mkdtemp(path.join(dataDir, 'restore-'));
   try {
-    await unpack(source, staging);
+    const { format } = unpack(source, staging);
+    if (format > BACKUP_FORMAT) throw new OperatorError('This backup is from a newer release: upgrade live-chat-crm');
     if (secretKey && secretKey !== (await readFile(path.join(staging, KEY_FILE), 'utf8'))) {
       throw new OperatorError(
         'SECRET_KEY is not the key of this backup: unset it, and the restore brings the right one',
