@@ -1,7 +1,7 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { issueLink } from '../auth/oneTimeCodes';
 import type { Caller } from '../auth/sessions';
-import { readCursor, textCursor, toPage } from '../db/paging';
+import { pageById } from '../db/paging';
 import { flag, type Flag, type UserRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import type { Router } from '../http/router';
@@ -83,22 +83,13 @@ function workspaceRoutes(router: Router, { database }: Services): void {
 function memberRoutes(router: Router, services: Services): void {
   const { database, media, publicUrl } = services;
 
-  router.handle(endpoints.listUsers, async ({ caller, query }) => {
-    const rows = await database.read
+  router.handle(endpoints.listUsers, ({ caller, query }) => {
+    const members = database.read
       .selectFrom('users')
       .selectAll()
       .where('workspaceId', '=', caller.workspaceId)
-      .where('removedAt', 'is', null)
-      .where('id', '>', readCursor(query.cursor, textCursor) ?? '')
-      .orderBy('id')
-      .limit(query.limit + 1)
-      .execute();
-    return toPage(
-      rows,
-      query.limit,
-      (row) => row.id,
-      (row) => toUser(media, row),
-    );
+      .where('removedAt', 'is', null);
+    return pageById(members, query, (row) => toUser(media, row));
   });
 
   router.handle(endpoints.createInvite, ({ caller, body }) =>
