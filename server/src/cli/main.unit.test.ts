@@ -7,7 +7,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../testing/apiClient';
 import { startStandIn } from '../testing/standIn';
 import { PASSWORD } from '../testing/testServer';
-import { codeIn, commandLine } from './testing/commandLine';
+import { codeIn } from '../testing/serverProcess';
+import { commandLine } from './testing/commandLine';
 
 const refusal = (reason: string) => ({ code: 1, stderr: expect.stringMatching(new RegExp(`^${reason}.*\\n$`)) });
 

@@ -11,11 +11,10 @@ import { startServer, type RunningServer } from '../server';
 import { ApiClient } from './apiClient';
 import { GatewayStandIn } from './gatewayStandIn';
 import { createTestDatabase } from './postgres';
+import { isolatedSettings } from './serverProcess';
 import { TestClock } from './testClock';
 
 export const PASSWORD = 'correct horse battery';
-/** Nothing listens here, so a test that forgets a stand-in reaches no real provider. */
-const NOWHERE = 'http://127.0.0.1:2';
 
 export interface TestServerOptions {
   /** Freezes the clock at this time. Without it the clock runs, and can still be advanced. */
@@ -50,14 +49,7 @@ export class TestServer {
         ? await createTestDatabase(process.env.TEST_POSTGRES_URL)
         : undefined;
     const settings = {
-      PORT: '0',
-      DATA_DIR: path.join(folder, 'data'),
-      MODELS_DIR: path.join(folder, 'models'),
-      MODEL_DOWNLOADS: 'off',
-      PRIVATE_HOSTS: '127.0.0.1',
-      META_API_URL: NOWHERE,
-      INSTAGRAM_API_URL: NOWHERE,
-      TELEGRAM_API_URL: NOWHERE,
+      ...isolatedSettings(folder),
       ...(postgres && { DATABASE_URL: postgres.url }),
       ...env,
     };
