@@ -3,6 +3,7 @@ import { CompiledQuery } from 'kysely';
 import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Engine } from './engine';
+import { preparedFirst, updateRow } from './prepared';
 import type { Signal, Signals, Topic } from './signals';
 import type { Db, EventRow } from './tables';
 import { Tx } from './tx';
@@ -12,6 +13,10 @@ const EVENTS_PER_INSERT = 1000;
 const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const RELEASE = CompiledQuery.raw('release savepoint job');
 const UNDO = CompiledQuery.raw('rollback to savepoint job');
+
+const findLastSeq = preparedFirst((db, workspaceId: string) =>
+  db.selectFrom('workspaces').select('lastSeq').where('id', '=', workspaceId),
+);
 
 interface PendingWrite {
   work(tx: Tx): Promise<unknown>;
@@ -89,12 +94,7 @@ export class Database {
   }
 
   private async runBatch(db: Db, workspaceId: string, batch: PendingWrite[]): Promise<BatchOutcome> {
-    const workspace = await db
-      .selectFrom('workspaces')
-      .select('lastSeq')
-      .where('id', '=', workspaceId)
-      .executeTakeFirst();
-    const startSeq = workspace?.lastSeq ?? 0;
+    const startSeq = (await findLastSeq(db, workspaceId))?.lastSeq ?? 0;
     const events: EventRow[] = [];
     const signals = new Map<string, Signal>();
     const actions: (() => void)[] = [];
@@ -122,11 +122,7 @@ export class Database {
           .values(events.slice(start, start + EVENTS_PER_INSERT))
           .execute();
       }
-      await db
-        .updateTable('workspaces')
-        .set({ lastSeq: startSeq + events.length })
-        .where('id', '=', workspaceId)
-        .execute();
+      await updateRow(db, 'workspaces', workspaceId, { lastSeq: startSeq + events.length });
       signals.set('events', ['events', workspaceId]);
     }
     const outcome = { signals: [...signals.values()], actions };

@@ -1,4 +1,5 @@
 import { newId } from '../db/ids';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { advance, AT_REST, changeSubscription, runSteps } from './advance';
@@ -17,20 +18,16 @@ export function findSubscription(db: Db, contactId: string, flowId: string): Pro
 }
 
 /** A contact's unfinished subscriptions, oldest first, with the switches of their flows. */
-export function runningSubscriptions(
-  db: Db,
-  contactId: string,
-): Promise<(SubscriptionRow & { active: number; stopOnReply: number })[]> {
-  return db
+export const runningSubscriptions = prepared((db, contactId: string) =>
+  db
     .selectFrom('flowSubscriptions')
     .innerJoin('flows', 'flows.id', 'flowId')
     .selectAll('flowSubscriptions')
     .select(['active', 'stopOnReply'])
     .where('contactId', '=', contactId)
     .where('finishReason', 'is', null)
-    .orderBy('flowSubscriptions.id')
-    .execute();
-}
+    .orderBy('flowSubscriptions.id'),
+);
 
 /** For a contact that has no subscription to the flow. Its first steps run at once. */
 export async function startSubscription(tx: Tx, flow: Flow, contactId: string): Promise<SubscriptionRow> {

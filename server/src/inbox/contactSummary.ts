@@ -1,5 +1,6 @@
 import { foldForSearch } from '@live-chat-crm/contract';
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { ContactRow, ConversationRow, Db } from '../db/tables';
 import type { Tx } from '../db/tx';
 
@@ -14,14 +15,13 @@ export function readTagIds(column: string): string[] {
   return column.split(' ').slice(0, -1);
 }
 
+const tagsOfContact = prepared((db, contactId: string) =>
+  db.selectFrom('contactTags').select('tagId').where('contactId', '=', contactId).orderBy('tagId'),
+);
+
 /** What a conversation keeps of its contact, for its row in the inbox and for search. */
 export async function summarizeContact(db: Db, contact: ContactRow): Promise<ContactSummary> {
-  const tags = await db
-    .selectFrom('contactTags')
-    .select('tagId')
-    .where('contactId', '=', contact.id)
-    .orderBy('tagId')
-    .execute();
+  const tags = await tagsOfContact(db, contact.id);
   return {
     contactName: contact.name,
     contactPhone: contact.phone,

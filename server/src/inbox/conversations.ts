@@ -1,6 +1,7 @@
 import { canSee, type Conversation, type Viewer } from '@live-chat-crm/contract';
 import { DAY, isoTime } from '../clock';
 import { newId } from '../db/ids';
+import { insertRow, prepared, preparedFirst, updateRow } from '../db/prepared';
 import type { ContactRow, ConversationRow, Db } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { notFound } from '../http/apiError';
@@ -60,25 +61,26 @@ export function toConversation(row: ConversationRow): Conversation {
   };
 }
 
-export function readConversation(db: Db, id: string): Promise<ConversationRow> {
-  return db.selectFrom('conversations').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+const findConversation = preparedFirst((db, id: string) =>
+  db.selectFrom('conversations').selectAll().where('id', '=', id),
+);
+
+export async function readConversation(db: Db, id: string): Promise<ConversationRow> {
+  const row = await findConversation(db, id);
+  if (!row) throw new Error(`The conversation ${id} is missing`);
+  return row;
 }
 
-export function conversationsOfContact(db: Db, contactId: string): Promise<ConversationRow[]> {
-  return db
-    .selectFrom('conversations')
-    .selectAll()
-    .where('contactId', '=', contactId)
-    .orderBy('activitySeq', 'desc')
-    .execute();
-}
+export const conversationsOfContact = prepared((db, contactId: string) =>
+  db.selectFrom('conversations').selectAll().where('contactId', '=', contactId).orderBy('activitySeq', 'desc'),
+);
 
 export async function findVisibleConversation(
   db: Db,
   viewer: Member,
   id: string,
 ): Promise<ConversationRow | undefined> {
-  const row = await db.selectFrom('conversations').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await findConversation(db, id);
   return row?.workspaceId === viewer.workspaceId && canSee(viewer, row.assigneeId) ? row : undefined;
 }
 
@@ -117,7 +119,7 @@ export async function createConversation(
     activitySeq: seq,
     revision: seq,
   };
-  await tx.db.insertInto('conversations').values(row).execute();
+  await insertRow(tx.db, 'conversations', row);
   await adjustOpenCount(tx, row, 1);
   return row;
 }
@@ -130,11 +132,7 @@ export async function saveConversation(
   revision: number,
 ): Promise<ConversationRow> {
   const after = { ...before, ...changes, revision };
-  await tx.db
-    .updateTable('conversations')
-    .set({ ...changes, revision })
-    .where('id', '=', before.id)
-    .execute();
+  await updateRow(tx.db, 'conversations', before.id, { ...changes, revision });
   if (after.status !== before.status || after.assigneeId !== before.assigneeId) {
     await adjustOpenCount(tx, before, -1);
     await adjustOpenCount(tx, after, 1);

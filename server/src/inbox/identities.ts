@@ -1,5 +1,6 @@
 import type { Sender } from '../contacts/senderContact';
 import { contactForSender, learnFromSender } from '../contacts/senderContact';
+import { insertRow, preparedFirst } from '../db/prepared';
 import type { ContactRow, ConversationRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { changeConversation, createConversation, readConversation, type InboxChannel } from './conversations';
@@ -11,6 +12,15 @@ export interface Placement {
   isNewContact: boolean;
 }
 
+const findByIdentity = preparedFirst((db, channelId: string, externalId: string) =>
+  db
+    .selectFrom('identities')
+    .innerJoin('conversations', 'conversations.id', 'identities.conversationId')
+    .selectAll('conversations')
+    .where('identities.channelId', '=', channelId)
+    .where('externalId', '=', externalId),
+);
+
 /** The conversation of the first of the ids that is known, and the ids that are not. */
 export async function findByIds(
   { db }: Tx,
@@ -20,13 +30,7 @@ export async function findByIds(
   const unknownIds: string[] = [];
   let conversation: ConversationRow | undefined;
   for (const externalId of new Set(ids)) {
-    const found = await db
-      .selectFrom('identities')
-      .innerJoin('conversations', 'conversations.id', 'identities.conversationId')
-      .selectAll('conversations')
-      .where('identities.channelId', '=', channelId)
-      .where('externalId', '=', externalId)
-      .executeTakeFirst();
+    const found = await findByIdentity(db, channelId, externalId);
     if (!found) unknownIds.push(externalId);
     conversation ??= found;
   }
@@ -34,11 +38,7 @@ export async function findByIds(
 }
 
 export async function addIds({ db }: Tx, { id, channelId }: ConversationRow, ids: string[]): Promise<void> {
-  if (ids.length > 0)
-    await db
-      .insertInto('identities')
-      .values(ids.map((externalId) => ({ channelId, externalId, conversationId: id })))
-      .execute();
+  for (const externalId of ids) await insertRow(db, 'identities', { channelId, externalId, conversationId: id });
 }
 
 /** For ids that the channel does not know yet. A number that opted out on another line stays opted out. */

@@ -1,7 +1,8 @@
 import { ATTACHMENT_LABELS, fileOnlyText, type Attachment, type Message, type Note } from '@live-chat-crm/contract';
 import { isoTime } from '../clock';
 import { newId } from '../db/ids';
-import type { ConversationRow, Db, MessageRow } from '../db/tables';
+import { insertRow, preparedFirst, updateRow } from '../db/prepared';
+import type { ConversationRow, MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import type { MediaStore, ReadyAttachment } from '../media/mediaStore';
 import { changeConversation, readConversation, saveConversation } from './conversations';
@@ -71,9 +72,9 @@ export function previewOf(row: MessageRow): string {
   );
 }
 
-export function findMessage(db: Db, id: string): Promise<MessageRow | undefined> {
-  return db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
-}
+export const findMessage = preparedFirst((db, id: string) =>
+  db.selectFrom('messages').selectAll().where('id', '=', id),
+);
 
 function emitMessageEvent(
   tx: Tx,
@@ -120,7 +121,7 @@ export async function insertMessage(tx: Tx, conversation: ConversationRow, draft
     position: seq,
     revision: seq,
   };
-  await tx.db.insertInto('messages').values(row).execute();
+  await insertRow(tx.db, 'messages', row);
   return row;
 }
 
@@ -143,11 +144,7 @@ export async function appendMessage(
 
 export async function changeMessage(tx: Tx, before: MessageRow, changes: Partial<MessageRow>): Promise<MessageRow> {
   const revision = emitMessageEvent(tx, 'message.updated', before.id, before.conversationId);
-  await tx.db
-    .updateTable('messages')
-    .set({ ...changes, revision })
-    .where('id', '=', before.id)
-    .execute();
+  await updateRow(tx.db, 'messages', before.id, { ...changes, revision });
   return { ...before, ...changes, revision };
 }
 

@@ -1,8 +1,20 @@
 import { canSee, type TabCounts, type Viewer } from '@live-chat-crm/contract';
+import { prepared } from '../db/prepared';
 import type { ConversationRow, Db } from '../db/tables';
 import type { Tx } from '../db/tx';
 
 const UNASSIGNED = '';
+
+const addToCount = prepared((db, workspaceId: string, assigneeId: string, change: number) =>
+  db
+    .insertInto('openCounts')
+    .values({ workspaceId, assigneeId, count: change })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['workspaceId', 'assigneeId'])
+        .doUpdateSet((row) => ({ count: row('openCounts.count', '+', change) })),
+    ),
+);
 
 /** Counts are kept as conversations change, so that the tabs cost the same in any size of workspace. */
 export async function adjustOpenCount(
@@ -10,16 +22,7 @@ export async function adjustOpenCount(
   { status, assigneeId }: ConversationRow,
   change: 1 | -1,
 ): Promise<void> {
-  if (status !== 'open') return;
-  await db
-    .insertInto('openCounts')
-    .values({ workspaceId, assigneeId: assigneeId ?? UNASSIGNED, count: change })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['workspaceId', 'assigneeId'])
-        .doUpdateSet((row) => ({ count: row('openCounts.count', '+', change) })),
-    )
-    .execute();
+  if (status === 'open') await addToCount(db, workspaceId, assigneeId ?? UNASSIGNED, change);
 }
 
 export async function readTabCounts(db: Db, workspaceId: string, viewer: Viewer): Promise<TabCounts> {

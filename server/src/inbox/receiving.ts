@@ -1,5 +1,6 @@
 import { storableText, type Attachment } from '@live-chat-crm/contract';
 import type { Sender } from '../contacts/senderContact';
+import { preparedFirst } from '../db/prepared';
 import type { MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import type { Services } from '../services';
@@ -23,13 +24,12 @@ export interface Incoming {
   attachment?: Attachment;
 }
 
+const selectByProviderId = preparedFirst((db, channelId: string, providerId: string) =>
+  db.selectFrom('messages').selectAll().where('channelId', '=', channelId).where('providerId', '=', providerId),
+);
+
 export function findByProviderId({ db }: Tx, channelId: string, providerId: string): Promise<MessageRow | undefined> {
-  return db
-    .selectFrom('messages')
-    .selectAll()
-    .where('channelId', '=', channelId)
-    .where('providerId', '=', providerId)
-    .executeTakeFirst();
+  return selectByProviderId(db, channelId, providerId);
 }
 
 function toDraft(

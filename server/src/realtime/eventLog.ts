@@ -1,6 +1,7 @@
 import { DAY } from '../clock';
 import type { Database } from '../db/database';
-import type { Db, EventRow } from '../db/tables';
+import { prepared, preparedFirst } from '../db/prepared';
+import type { Db } from '../db/tables';
 
 const EVENTS_KEPT_MS = 7 * DAY;
 const EVENTS_PER_PRUNE = 2000;
@@ -11,30 +12,24 @@ export interface LogBounds {
   lastSeq: number;
 }
 
+const findLogBounds = preparedFirst((db, workspaceId: string) =>
+  db.selectFrom('workspaces').select(['prunedSeq', 'lastSeq']).where('id', '=', workspaceId),
+);
+
 /** Read this before a list: the list is then current to at least `lastSeq`. */
-export function readLogBounds(db: Db, workspaceId: string): Promise<LogBounds> {
-  return db
-    .selectFrom('workspaces')
-    .select(['prunedSeq', 'lastSeq'])
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
+export async function readLogBounds(db: Db, workspaceId: string): Promise<LogBounds> {
+  return (await findLogBounds(db, workspaceId)) ?? { prunedSeq: 0, lastSeq: 0 };
 }
 
-export function readEvents(
-  db: Db,
-  workspaceId: string,
-  afterSeq: number,
-  limit: number = EVENTS_PER_PAGE,
-): Promise<EventRow[]> {
-  return db
+export const readEvents = prepared((db, workspaceId: string, afterSeq: number, limit: number) =>
+  db
     .selectFrom('events')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .where('seq', '>', afterSeq)
     .orderBy('seq')
-    .limit(limit)
-    .execute();
-}
+    .limit(limit),
+);
 
 /** In small transactions, so that no message waits behind it. */
 export async function pruneEvents(database: Database, workspaceId: string): Promise<void> {

@@ -22,7 +22,7 @@ export class WorkspaceFeed {
     private cursor: number,
   ) {
     this.pump = new Worker('feed', services, async () => {
-      const events = await readEvents(services.database.read, workspaceId, this.cursor);
+      const events = await readEvents(services.database.read, workspaceId, this.cursor, EVENTS_PER_PAGE);
       if (events.length === EVENTS_PER_PAGE) this.pump.wake();
       const loaded = await this.load(events, this.subscribers);
       for (const subscriber of this.live) subscriber.sendEvents(loaded);
@@ -38,7 +38,7 @@ export class WorkspaceFeed {
     // Its token or role may have changed between the handshake and now.
     await this.refreshViewers([subscriber]);
     while (subscriber.isOpen && subscriber.upTo < Math.max(this.cursor, lastSeq)) {
-      const events = await readEvents(this.services.database.read, this.workspaceId, subscriber.upTo);
+      const events = await readEvents(this.services.database.read, this.workspaceId, subscriber.upTo, EVENTS_PER_PAGE);
       if (events[0]?.seq !== subscriber.upTo + 1) throw new Error('The event log was pruned during a replay');
       subscriber.sendEvents(await this.load(events, [subscriber]));
       await subscriber.flushed();

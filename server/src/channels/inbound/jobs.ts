@@ -1,4 +1,5 @@
 import { newId } from '../../db/ids';
+import { insertRow, prepared } from '../../db/prepared';
 import type { Tx } from '../../db/tx';
 import type { InboundUpdate, RemoteMedia } from './updates';
 
@@ -23,18 +24,21 @@ export async function addJob(
     attempts: 0,
     dueAt: tx.now + (wait?.ms ?? 0),
   };
-  await tx.db.insertInto('channelJobs').values(job).execute();
+  await insertRow(tx.db, 'channelJobs', job);
   tx.signal('channelJobs', channelId);
 }
 
-/** Removes and returns the updates that waited for a provider's id, oldest first. */
-export async function takeHeldUpdates({ db }: Tx, channelId: string, awaitedId: string): Promise<InboundUpdate[]> {
-  const jobs = await db
+const jobsAwaiting = prepared((db, channelId: string, awaitedId: string) =>
+  db
     .selectFrom('channelJobs')
     .select(['id', 'task'])
     .where('awaitedId', '=', awaitedId)
-    .where('channelId', '=', channelId)
-    .execute();
+    .where('channelId', '=', channelId),
+);
+
+/** Removes and returns the updates that waited for a provider's id, oldest first. */
+export async function takeHeldUpdates({ db }: Tx, channelId: string, awaitedId: string): Promise<InboundUpdate[]> {
+  const jobs = await jobsAwaiting(db, channelId, awaitedId);
   if (jobs.length === 0) return [];
   await db
     .deleteFrom('channelJobs')
