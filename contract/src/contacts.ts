@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { defineEndpoints } from './endpoint';
 import { errorReplySchema } from './errors';
-import { emailField, idField, pageOf, pageQuery, requiredText, searchField, textField, timeField } from './fields';
+import {
+  emailField,
+  idField,
+  newRecordId,
+  pageOf,
+  pageQuery,
+  requiredText,
+  searchField,
+  textField,
+  timeField,
+} from './fields';
 import { LIMITS } from './limits';
 import { readPhone } from './phone';
 
@@ -73,7 +83,7 @@ export const contactFieldsSchema = z.object({
 });
 export type ContactFields = z.output<typeof contactFieldsSchema>;
 
-export const newContactBody = contactFieldsSchema.partial().required({ name: true });
+export const newContactBody = contactFieldsSchema.partial().required({ name: true }).extend({ id: newRecordId });
 export const contactChangesBody = contactFieldsSchema.partial().extend({ updatedAt: z.iso.datetime({ offset: true }) });
 export const contactConflictSchema = errorReplySchema.extend({ contact: contactSchema });
 

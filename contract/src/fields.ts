@@ -20,6 +20,11 @@ export function requiredText(label: string, max: number): z.ZodString {
 }
 
 export const idField = textField.min(1).max(128);
+export const newRecordId = z
+  .uuid('Use a UUID')
+  .toLowerCase()
+  .optional()
+  .describe("The client's own id: a repeat returns the record that the first request created");
 export const timeField = z.iso.datetime();
 
 export const emailField = z

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelTypeSchema } from './channels';
 import { defineEndpoints } from './endpoint';
-import { idField, pageOf, pageQuery, requiredText, textField, timeField } from './fields';
+import { idField, newRecordId, pageOf, pageQuery, requiredText, textField, timeField } from './fields';
 import { LIMITS } from './limits';
 
 export const FLOW_LIMITS = {
@@ -89,7 +89,7 @@ export const flowEndpoints = defineEndpoints({
     path: '/flows',
     access: 'admin',
     summary: 'Create a Smart Flow',
-    body: flowFieldsSchema.partial().required({ name: true }),
+    body: flowFieldsSchema.partial().required({ name: true }).extend({ id: newRecordId }),
     reply: flowSchema,
   },
   updateFlow: {

@@ -100,7 +100,7 @@ export async function requireContact(db: Db, workspaceId: string, id: string): P
 }
 
 export async function insertContact(tx: Tx, values: ContactValues): Promise<ContactRow> {
-  const id = newId();
+  const id = values.id ?? newId();
   const fields = {
     email: null,
     phone: null,

@@ -91,3 +91,16 @@ test("another workspace's contacts, tags and field names are out of reach", asyn
   expect([await theirs.names(), await theirs.names({ tagId: tag.id })]).toEqual([['Own'], []]);
   expect([await theirs.fieldNames(), await theirs.tagCounts()]).toEqual([[], {}]);
 });
+
+test("creating a contact again under the client's id returns the first, and only in its own workspace", async () => {
+  const { server, admin, book } = await start();
+  const id = crypto.randomUUID();
+
+  const [first, second] = await Promise.all([book.create('Maria', { id }), book.create('Maria', { id })]);
+
+  expect([first.id, second]).toEqual([id, first]);
+  expect(await book.create('María', { id: id.toUpperCase() })).toEqual(first);
+  expect(await book.names()).toEqual(['Maria']);
+  await expect(contactBook(await server.addWorkspace()).create('Eve', { id })).rejects.toThrow('This id is taken');
+  expect((await admin.attempt(endpoints.createContact, { body: { id: 'field-names', name: 'Eve' } })).status).toBe(400);
+});

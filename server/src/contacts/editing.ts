@@ -1,4 +1,5 @@
 import { CONTACT_CHANGED_NOTICE, type BodyOf, type ContactFields, type endpoints } from '@live-chat-crm/contract';
+import { findRepeat } from '../db/repeats';
 import { flag, type ContactRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError } from '../http/apiError';
@@ -23,9 +24,11 @@ function typedColumns(
 export async function createContact(
   { hooks }: Services,
   tx: Tx,
-  fields: BodyOf<typeof endpoints.createContact>,
+  { id, ...fields }: BodyOf<typeof endpoints.createContact>,
 ): Promise<ContactRow> {
-  const contact = await insertContact(tx, { ...typedColumns(fields), name: fields.name, nameSource: 'agent' });
+  const repeat = await findRepeat(tx, 'contacts', id);
+  if (repeat) return repeat;
+  const contact = await insertContact(tx, { ...typedColumns(fields), id, name: fields.name, nameSource: 'agent' });
   for (const hook of hooks) await hook.contactCreated?.(tx, contact);
   return contact;
 }

@@ -83,3 +83,14 @@ test('a new step needs a tag that exists, but a tag deleted since blocks no edit
   expect((await editFlow(flow.id, { steps: [...flow.steps, a] })).steps).toHaveLength(2);
   await expect(createFlow([a, ...flow.steps])).rejects.toThrow('"steps.1.tagId":"Choose an existing tag"');
 });
+
+test("creating a flow again under the client's id returns the first, so a new customer is greeted once", async () => {
+  const { admin, gateway, received } = await startFlowDesk();
+  const body = { id: crypto.randomUUID(), name: 'Welcome', trigger: { type: 'newContact' } } as const;
+  const create = () => admin.call(endpoints.createFlow, { body: { ...body, steps: [a] } });
+
+  expect(await create()).toEqual(await create());
+  await gateway.write('Omar', 'Hello');
+
+  expect(await received()).toEqual(['a']);
+});

@@ -3,6 +3,7 @@ import type { BodyOf, endpoints, FlowStep, SmartFlow } from '@live-chat-crm/cont
 import { HOUR, SECOND } from '../clock';
 import { findTag } from '../contacts/tags';
 import { newId } from '../db/ids';
+import { findRepeat } from '../db/repeats';
 import { flag } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, invalid } from '../http/apiError';
@@ -11,6 +12,7 @@ import type { FlowRow } from './rows';
 import { identifySteps } from './stepIds';
 
 type NewFlow = BodyOf<typeof endpoints.createFlow>;
+type FlowChanges = BodyOf<typeof endpoints.updateFlow>;
 type EditableFlow = Omit<Flow, 'suspended'>;
 
 const MOST_FLOWS = 500;
@@ -34,7 +36,7 @@ async function requireKnownTags({ db, workspaceId }: Tx, before: FlowStep[], ste
   }
 }
 
-async function prepareSave(tx: Tx, before: EditableFlow, changes: Partial<NewFlow>): Promise<FlowRow> {
+async function prepareSave(tx: Tx, before: EditableFlow, changes: FlowChanges): Promise<FlowRow> {
   const flow = { ...before, ...changes };
   await requireKnownTags(tx, before.steps, flow.steps);
   const { steps, lastStepId } = identifySteps(before, flow.steps);
@@ -53,11 +55,13 @@ async function prepareSave(tx: Tx, before: EditableFlow, changes: Partial<NewFlo
   };
 }
 
-export async function createFlow(tx: Tx, fields: NewFlow): Promise<SmartFlow> {
+export async function createFlow(tx: Tx, { id, ...fields }: NewFlow): Promise<SmartFlow> {
+  const repeat = await findRepeat(tx, 'flows', id);
+  if (repeat) return toSmartFlow(repeat);
   const others = await tx.db.selectFrom('flows').select('id').where('workspaceId', '=', tx.workspaceId).execute();
   if (others.length >= MOST_FLOWS) throw new ApiError('conflict', `A workspace can have at most ${MOST_FLOWS} flows`);
   const blank: EditableFlow = {
-    id: newId(),
+    id: id ?? newId(),
     workspaceId: tx.workspaceId,
     name: fields.name,
     description: '',
@@ -73,7 +77,7 @@ export async function createFlow(tx: Tx, fields: NewFlow): Promise<SmartFlow> {
 }
 
 /** Subscribers are only marked as due here: the runner fits each to the new steps, a few at a time. */
-export async function changeFlow(tx: Tx, before: Flow, changes: Partial<NewFlow>): Promise<SmartFlow> {
+export async function changeFlow(tx: Tx, before: Flow, changes: FlowChanges): Promise<SmartFlow> {
   const row = await prepareSave(tx, before, changes);
   await tx.db.updateTable('flows').set(row).where('id', '=', row.id).execute();
   const after = toSmartFlow(row);

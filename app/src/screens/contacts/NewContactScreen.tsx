@@ -3,6 +3,7 @@ import { endpoints } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { SaveBar } from '../../components/SaveBar';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFinish } from '../../hooks/useFinish';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,9 +18,13 @@ const resolver = zodResolver(contactFormSchema());
 export function NewContactScreen({ navigation }: ScreenProps<'NewContact'>): ReactElement {
   const form: ContactForm = useForm({ resolver, defaultValues: valuesOf() });
   const finish = useFinish(form.formState.isDirty);
+  const createOnce = useCreateOnce();
   const submission = useSubmit(form, async (body) => {
-    const { id } = await call(endpoints.createContact, { body });
-    finish(() => navigation.replace('Contact', { contactId: id }));
+    const contact = await createOnce(
+      (id) => call(endpoints.createContact, { body: { ...body, id } }),
+      ({ id, updatedAt }) => call(endpoints.updateContact, { params: { id }, body: { ...body, updatedAt } }),
+    );
+    finish(() => navigation.replace('Contact', { contactId: contact.id }));
   });
   return (
     <Screen>

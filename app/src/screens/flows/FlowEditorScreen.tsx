@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { SaveBar } from '../../components/SaveBar';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFinish } from '../../hooks/useFinish';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
@@ -74,8 +75,10 @@ function FlowForm({ flow }: { flow?: SmartFlow }): ReactElement {
   const form = useForm({ resolver: zodResolver(flowFormSchema), defaultValues: flowValues(flow) });
   const { control, formState } = form;
   const finish = useFinish(formState.isDirty);
+  const createOnce = useCreateOnce();
   const submission = useSubmit(form, async (body) => {
-    await (flow ? call(endpoints.updateFlow, { params: { id: flow.id }, body }) : call(endpoints.createFlow, { body }));
+    const update = ({ id }: SmartFlow): Promise<SmartFlow> => call(endpoints.updateFlow, { params: { id }, body });
+    await (flow ? update(flow) : createOnce((id) => call(endpoints.createFlow, { body: { ...body, id } }), update));
     toast.success('Flow saved');
     finish(() => navigation.goBack());
   });
