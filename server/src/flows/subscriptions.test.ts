@@ -164,3 +164,14 @@ test('a workspace that suspends its flows holds them until it resumes', async ()
   await admin.call(endpoints.updateWorkspace, { body: { flowsSuspended: false } });
   expect(await received()).toEqual(['one']);
 });
+
+test('suspending flows and letting them run again tell open Contact screens, also in the middle of a wait', async () => {
+  const { admin, conversation, enrol } = await startFlowDesk();
+  await enrol([wait(HOUR), send('one')]);
+
+  for (const flowsSuspended of [true, false]) {
+    const socket = await admin.connect();
+    await admin.call(endpoints.updateWorkspace, { body: { flowsSuspended } });
+    expect(await socket.waitFor('subscriptions.changed')).toMatchObject({ contactId: conversation.contactId });
+  }
+});

@@ -1,4 +1,5 @@
 import type { Db } from '../db/tables';
+import type { Tx } from '../db/tx';
 import { AT_REST } from './advance';
 import { owedStepIds } from './progress';
 
@@ -23,4 +24,18 @@ export async function suspendRunningFlows(db: Db): Promise<void> {
       .where('id', '=', subscription.id)
       .execute();
   }
+}
+
+/** Call when an admin suspends the workspace's flows or lets them run again, which changes what each will do next. */
+export async function followSuspension(tx: Tx): Promise<void> {
+  const subscribers = await tx.db
+    .selectFrom('flows')
+    .innerJoin('flowSubscriptions', 'flowId', 'flows.id')
+    .select('contactId')
+    .distinct()
+    .where('flows.workspaceId', '=', tx.workspaceId)
+    .where('finishReason', 'is', null)
+    .execute();
+  for (const { contactId } of subscribers) tx.emit('subscriptions.changed', contactId);
+  tx.signal('flowSteps', tx.workspaceId);
 }

@@ -4,6 +4,7 @@ import type { Caller } from '../auth/sessions';
 import { pageById } from '../db/paging';
 import { flag, type Flag, type UserRow } from '../db/tables';
 import type { Tx } from '../db/tx';
+import { followSuspension } from '../flows/suspension';
 import type { Router } from '../http/router';
 import { storeAvatar } from '../media/images';
 import type { Feature, Services } from '../services';
@@ -74,7 +75,7 @@ function workspaceRoutes(router: Router, { database }: Services): void {
         .executeTakeFirstOrThrow();
       tx.emit('workspace.updated', after.id);
       if (after.agentsSeeAll !== before.agentsSeeAll) tx.emit('reset', after.id);
-      if (after.flowsSuspended !== before.flowsSuspended) tx.signal('flowSteps', after.id);
+      if (after.flowsSuspended !== before.flowsSuspended) await followSuspension(tx);
       return toWorkspace(after);
     }),
   );
