@@ -42,6 +42,8 @@ export function imageForm(fields: Record<string, string>, name: string, bytes: B
 
 /** For a failure that comes with no error code of the provider's own. */
 export function faultOfStatus(status: number): FaultKind {
+  // A proxy that tires of waiting has passed the request on.
+  if (status === 504) return 'unknown';
   if (status === 429 || status >= 500) return 'temporary';
   return status === 401 ? 'credentials' : 'permanent';
 }

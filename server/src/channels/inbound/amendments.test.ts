@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { UNSENT_TEXT } from '../../inbox/receiving';
 import { startMeta } from '../meta/testing/startMeta';
+import { whatsappMessage } from '../meta/testing/webhooks';
 import { plainPng } from '../testing/pictures';
 import { allMessages, allTexts, waitForMessage } from '../testing/threads';
 
@@ -53,4 +54,16 @@ test("a reaction shows on the agent's message, and can be taken off", async () =
   expect(await allMessages(admin)).toMatchObject([{ reaction: null }, { reaction: '🎉' }]);
   await deliver({ reaction: { mid: 'sent.0', action: 'unreact', emoji: '🎉' } });
   expect(await allMessages(admin)).toMatchObject([{ reaction: null }, { reaction: null }]);
+});
+
+test('a message that WhatsApp could not pass on at first is filled in when it comes again, readable', async () => {
+  const { admin, graph, deliver } = await startMeta('whatsapp');
+  graph.files.set('photo', { file: await plainPng(), mime: 'image/png' });
+  const unavailable = whatsappMessage({ type: 'unsupported', errors: [{ code: 131060 }] }, { id: 'lead' });
+  const readable = whatsappMessage({ type: 'image', image: { id: 'photo', caption: 'This one?' } }, { id: 'lead' });
+  await deliver(unavailable, readable, unavailable, readable);
+
+  await waitForMessage(admin, ({ attachmentUrl }) => attachmentUrl);
+  expect(await allTexts(admin)).toEqual(['This one?']);
+  expect(await admin.inbox()).toMatchObject([{ unreadCount: 1, lastPreview: expect.stringContaining('This one?') }]);
 });

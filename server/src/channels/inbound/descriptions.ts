@@ -1,5 +1,8 @@
 // Readable text for messages that are not text.
 
+/** The readable message can still follow, and then takes its place. */
+export const UNAVAILABLE_TEXT = '[WhatsApp could not pass this message on. Ask the customer to send it again]';
+
 type Piece = string | false | undefined;
 
 export function joined(separator: string, ...pieces: Piece[]): string {

@@ -7,9 +7,10 @@ import { changeMessage } from '../../inbox/messages';
 import { editMessage, findByProviderId, unsendMessage } from '../../inbox/receiving';
 import type { Services } from '../../services';
 import type { Link } from '../transport';
+import { findRefByText } from './echoes';
 import { addJob, takeHeldUpdates } from './jobs';
 import { applyReceipt, applyWatermark, findOwnPart } from './receipts';
-import { findPieces, storeMessage } from './storeMessage';
+import { fillPlaceholder, findPieces, storeMessage } from './storeMessage';
 import type { Amendment, IdentityUpdate, InboundUpdate, MessageUpdate } from './updates';
 
 /** How long each kind of update waits for its message. Providers redeliver a message for up to a week. */
@@ -37,9 +38,11 @@ async function isSendUnderWay(tx: Tx, link: Link, { customer }: MessageUpdate): 
 
 async function applyMessage(services: Services, tx: Tx, link: Link, update: MessageUpdate): Promise<void> {
   const { providerId, echo } = update;
-  if (providerId !== null && (await findByProviderId(tx, link.id, providerId))) return;
+  const stored = providerId !== null && (await findByProviderId(tx, link.id, providerId));
+  if (stored) return fillPlaceholder(tx, stored, update);
   if (echo) {
-    const own = await findOwnPart(tx, link.id, { providerId, ref: echo.ref });
+    const ref = echo.ref ?? (await findRefByText(services, tx, link, update));
+    const own = await findOwnPart(tx, link.id, { providerId, ref });
     if (own) return applyReceipt(services, tx, own, { status: 'sent' });
     // It may be the echo of a send whose answer, and so whose id, is still to come.
     if (providerId !== null && (await isSendUnderWay(tx, link, update)))

@@ -1,12 +1,14 @@
-import type { Attachment } from '@live-chat-crm/contract';
+import { storableText, type Attachment } from '@live-chat-crm/contract';
 import { requireContact } from '../../contacts/contacts';
 import type { MessageRow } from '../../db/tables';
 import type { Tx } from '../../db/tx';
 import type { Arrival } from '../../inbox/hooks';
+import { attachmentColumns, changeMessage, refreshPreview } from '../../inbox/messages';
 import { findByProviderId, receiveEcho, receiveMessage } from '../../inbox/receiving';
 import type { Upload } from '../../media/mediaStore';
 import type { Services } from '../../services';
 import type { Link } from '../transport';
+import { UNAVAILABLE_TEXT } from './descriptions';
 import { addJob } from './jobs';
 import type { MessageUpdate, RemoteMedia } from './updates';
 
@@ -64,4 +66,19 @@ export async function storeMessage(services: Services, tx: Tx, link: Link, updat
     if (link.transport.fetchProfile && !update.customer.name && (await wantsName(tx, arrival)))
       await addJob(tx, link.id, { type: 'profile', conversationId: arrival.conversation.id });
   }
+}
+
+/** A repeat changes nothing, unless it brings the content that its first delivery lacked. */
+export async function fillPlaceholder(tx: Tx, stored: MessageRow, { text, media = [] }: MessageUpdate): Promise<void> {
+  if (!stored.text.startsWith(UNAVAILABLE_TEXT) || text.startsWith(UNAVAILABLE_TEXT)) return;
+  const [file] = media;
+  if (!file && !text.trim()) return;
+  await changeMessage(tx, stored, {
+    text: storableText(text),
+    translations: null,
+    sourceLang: null,
+    ...attachmentColumns(file && toAttachment(file)),
+  });
+  await refreshPreview(tx, stored.conversationId);
+  if (file && 'ref' in file) await addJob(tx, stored.channelId, { type: 'media', messageId: stored.id, media: file });
 }

@@ -43,14 +43,16 @@ const RULES: Rule[] = [
   { kind: 'credentials', codes: [0, 102, 190], reason: 'Meta refused the access token. An admin must enter a new one' },
   { kind: 'credentials', subcodes: [33], reason: 'The account ID is wrong, or the access token is not for it' },
   { kind: 'credentials', codes: [131042], reason: "The WhatsApp account's payment method has a problem" },
-  { kind: 'credentials', codes: [3, 10, 368, 131005, 131031, 133010, ...PERMISSION_CODES] },
+  { kind: 'credentials', codes: [3, 10, 368, 131005, 131031, 131037, 131045, 133010, ...PERMISSION_CODES] },
   { kind: 'temporary', codes: [131056], reason: 'Too many messages to this customer', waitMs: 6 * SECOND },
   {
     kind: 'temporary',
     codes: [4, 17, 32, 613, 80001, 80002, 80006, 80007, 130429],
     reason: 'Meta is limiting this account',
   },
-  { kind: 'temporary', codes: [2, 131000, 131016, 131057], reason: 'Meta is unavailable' },
+  { kind: 'temporary', codes: [2, 1200, 131000, 131016, 131057], reason: 'Meta is unavailable' },
+  // Meta documents this one for messages that were sent all the same.
+  { kind: 'unknown', subcodes: [1357046] },
 ];
 
 /** The subcode is read first: code 10 is a closed window with one, and a missing permission without. */

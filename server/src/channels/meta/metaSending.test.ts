@@ -126,6 +126,16 @@ describe('receipts', () => {
 
     expect((await allMessages(admin)).slice(1).map(({ status }) => status)).toEqual(['delivered', 'sent']);
   });
+
+  test('on Instagram, reading the last message covers those before it', async () => {
+    const { server, admin, open, deliver } = await startMeta('instagram');
+    const id = await open();
+    await admin.send(id, 'First');
+    await admin.waitForStatus(await admin.send(id, 'Last'), 'sent');
+    await deliver({ timestamp: server.clock.now(), read: { mid: 'sent.1' } });
+
+    expect((await allMessages(admin)).slice(1).map(({ status }) => status)).toEqual(['delivered', 'delivered']);
+  });
 });
 
 describe('echoes', () => {
@@ -145,6 +155,34 @@ describe('echoes', () => {
       expect(await allTexts(admin)).toEqual(['Hello', 'Ours']);
     },
   );
+
+  test('on Instagram, one with the same words confirms an unconfirmed send, and no other does', async () => {
+    const { admin, graph, open, deliver } = await startMeta('instagram');
+    graph.intercept = ({ body }) => body.message && { status: 504, json: {} };
+    const message = await admin.waitForStatus(await admin.send(await open(), 'Ours'), 'failed');
+    expect(message.failureReason).toBe('Delivery unconfirmed');
+
+    await deliver(echoOf('instagram', { mid: 'theirs', text: 'From the app' }));
+    expect(await waitForMessage(admin, 'Ours')).toMatchObject({ status: 'failed' });
+    const echo = echoOf('instagram', { mid: 'ours', text: 'Ours' });
+    await deliver(echo, echo, echoOf('instagram', { mid: 'typed again', text: 'Ours' }));
+    expect((await allMessages(admin)).slice(1)).toMatchObject([
+      { id: message.id, status: 'sent', failureReason: null },
+      { text: 'From the app' },
+      { text: 'Ours', senderUserId: null },
+    ]);
+  });
+
+  test('one stops the retry of a send that Instagram passed on while it answered with an error', async () => {
+    const { admin, graph, open, deliver } = await startMeta('instagram', {}, { at: new Date().toISOString() });
+    graph.behaviour = 'down';
+    const message = await admin.send(await open(), 'Ours');
+    await eventually(() => graph.callsTo('/messages').length > 0);
+    await deliver(echoOf('instagram', { mid: 'ours', text: 'Ours' }));
+
+    await admin.waitForStatus(message, 'sent');
+    expect(await allTexts(admin)).toEqual(['Hello', 'Ours']);
+  });
 
   test("a reply typed in Meta's app during one of our sends is kept, as outbound", async () => {
     const { server, admin, graph, open, deliver } = await startMeta('instagram');

@@ -34,7 +34,9 @@ type RawEvent = z.infer<typeof eventSchema>;
 /** Events come under `standby` while another app controls the thread. */
 const entrySchema = z.object({ id: addressField, messaging: listOf(eventSchema), standby: listOf(eventSchema) });
 
-function readReceipt({ mid, mids, watermark }: z.infer<typeof receiptSchema>, { ids }: Sender): InboundUpdate[] {
+function readReceipt(receipt: z.infer<typeof receiptSchema>, { ids }: Sender, time?: number): InboundUpdate[] {
+  // Instagram names only the last message that was read, which vouches for those before it.
+  const { mid, mids, watermark = mid ? time : undefined } = receipt;
   const receipts = [...mids, ...(mid ? [mid] : [])].map((providerId): InboundUpdate => ({
     type: 'receipt',
     providerId,
@@ -55,7 +57,7 @@ function readAction(event: RawEvent, customer: Sender): InboundUpdate[] {
     return [{ type: 'reaction', providerId: reaction.mid, emoji }];
   }
   const receipt = event.delivery ?? event.read;
-  return receipt ? readReceipt(receipt, customer) : [];
+  return receipt ? readReceipt(receipt, customer, sentAt) : [];
 }
 
 function readEvent(event: RawEvent, accountId: string): InboundUpdate[] {

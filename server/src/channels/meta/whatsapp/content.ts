@@ -1,10 +1,8 @@
 import type { AttachmentKind } from '@live-chat-crm/contract';
 import { z } from 'zod';
-import { describeContactCard, describeLocation, joined, lines } from '../../inbound/descriptions';
+import { describeContactCard, describeLocation, joined, lines, UNAVAILABLE_TEXT } from '../../inbound/descriptions';
 import type { Content } from '../../inbound/updates';
 import { addressField, listOf, maybe, maybeNumber, maybeText, parseJson } from '../../payloads';
-
-const UNAVAILABLE_TEXT = '[WhatsApp could not pass this message on. Ask the customer to send it again]';
 
 const file = maybe(
   z.object({ id: maybe(addressField), mime_type: maybeText, caption: maybeText, filename: maybeText }),
