@@ -2,13 +2,17 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD, type TestServer } from '../../server/src/testing/testServer';
 
-/** Signs in through the form, as the admin unless told otherwise, and waits for the Inbox. */
-export async function signIn(page: Page, server: TestServer, member = server.admin) {
-  await page.goto(`${server.url}/app/`);
-  await page.getByLabel('Email', { exact: true }).fill(member.user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+/** Signs in through the form, and waits for the Inbox. */
+export async function submitSignIn(page: Page, url: string, { email, password }: { email: string; password: string }) {
+  await page.goto(`${url}/app/`);
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+}
+
+export function signIn(page: Page, server: TestServer, member = server.admin) {
+  return submitSignIn(page, server.url, { email: member.user.email, password: PASSWORD });
 }
 
 export function inboxRow(page: Page, contactName: string) {
