@@ -3,6 +3,7 @@ export const LIMITS = {
   smsText: 1600,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 64_000_000,
+  imageSide: 65_000,
   draftText: 500,
   draftMessages: 20,
   draftTimeoutMs: 15_000,

@@ -5,8 +5,8 @@ import { ApiError, invalid } from '../http/apiError';
 import type { Services } from '../services';
 import type { FileFacts, MediaStore, ReadyAttachment, Upload, Uploader } from './mediaStore';
 
-/** SVG is left out: it is a document that can run scripts. */
-const IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+/** No other format is even parsed: an SVG is a document that can run scripts, and can take seconds to read. */
+const DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}`);
 const AVATAR_SIDE = 256;
 
 export interface ImageLimits {
@@ -16,18 +16,35 @@ export interface ImageLimits {
   maxRatio?: number;
 }
 
-/** sharp is loaded on first use, which keeps the start quick and an idle server small. */
-async function openImage(bytes: Buffer): Promise<Sharp> {
+/** Loaded on first use, which keeps the start quick and an idle server small. */
+let library: ReturnType<typeof loadSharp> | undefined;
+
+async function loadSharp(): Promise<(bytes: Buffer) => Sharp> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  return sharp(bytes, { limitInputPixels: false, autoOrient: true });
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: DECODERS });
+  // Some cameras, Samsung's among them, write JPEGs that raise a harmless warning.
+  return (bytes) => sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
 }
 
-async function readHeader(bytes: Buffer): Promise<Metadata | null> {
-  const header = await openImage(bytes)
+async function openImage(bytes: Buffer): Promise<Sharp> {
+  return (await (library ??= loadSharp()))(bytes);
+}
+
+function readHeader(bytes: Buffer): Promise<Metadata | null> {
+  return openImage(bytes)
     .then((image) => image.metadata())
     .catch(() => null);
-  return header && IMAGE_FORMATS.includes(header.format) ? header : null;
+}
+
+function isWithinLimits({ width, height }: Metadata): boolean {
+  return width * height <= LIMITS.imagePixels && Math.max(width, height) <= LIMITS.imageSide;
+}
+
+/** Providers take 8-bit JPEGs and PNGs made for screens. A camera's data may hold where the picture was taken. */
+function isFitToSend({ format, space, exif, xmp, iptc }: Metadata): boolean {
+  return ['jpeg', 'png'].includes(format) && ['srgb', 'b-w'].includes(space) && !(exif ?? xmp ?? iptc);
 }
 
 function factsOf({ format, autoOrient }: Metadata): FileFacts {
@@ -37,7 +54,7 @@ function factsOf({ format, autoOrient }: Metadata): FileFacts {
 /** Null unless the bytes are an image that a phone can safely show. */
 export async function describeImage(bytes: Buffer): Promise<FileFacts | null> {
   const header = await readHeader(bytes);
-  return header && header.width * header.height <= LIMITS.imagePixels ? factsOf(header) : null;
+  return header && isWithinLimits(header) ? factsOf(header) : null;
 }
 
 async function storeAsJpeg(media: MediaStore, uploader: Uploader, image: Sharp, maxBytes: number): Promise<Upload> {
@@ -62,13 +79,15 @@ async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   throw invalid('file', 'Send the image as the multipart field "file"');
 }
 
-/** Stores a request's image as a JPEG or PNG, which every provider takes, without the camera's location data. */
+/** Stores a request's image as it is if it is fit to send, and otherwise as a plain JPEG. */
 export async function receiveImage(media: MediaStore, uploader: Uploader, request: FastifyRequest): Promise<Upload> {
   const bytes = await readFilePart(request);
   const header = await readHeader(bytes);
   if (!header) throw invalid('file', 'Only JPEG, PNG, WebP and GIF images can be sent');
-  if (header.width * header.height > LIMITS.imagePixels)
-    throw new ApiError('too_large', `An image can have at most ${LIMITS.imagePixels / 1e6} megapixels`);
+  if (!isWithinLimits(header)) {
+    const most = `${LIMITS.imagePixels / 1e6} megapixels, and ${LIMITS.imageSide} pixels a side`;
+    throw new ApiError('too_large', `An image can have at most ${most}`);
+  }
 
   const image = await openImage(bytes);
   await image
@@ -77,8 +96,7 @@ export async function receiveImage(media: MediaStore, uploader: Uploader, reques
     .raw()
     .toBuffer()
     .catch(() => Promise.reject(invalid('file', 'This image is damaged')));
-  const fitToSend = (header.format === 'jpeg' || header.format === 'png') && !header.exif && !header.xmp;
-  return fitToSend
+  return isFitToSend(header)
     ? media.store(uploader, bytes, factsOf(header))
     : storeAsJpeg(media, uploader, image, LIMITS.imageBytes);
 }
