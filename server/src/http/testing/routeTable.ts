@@ -6,12 +6,6 @@ import type { endpoints } from '@live-chat-crm/contract';
  */
 export type Access = 'public' | 'own' | 'admin' | 'adminRecord' | 'record' | 'conversation';
 
-/** The ids that a walk aims at. A path's first segment picks its `:id`. */
-export type Records = Record<
-  'conversations' | 'contacts' | 'channels' | 'users' | 'tags' | 'flows' | 'messageId' | 'sourceId',
-  string
->;
-
 export const CONTRACT_ROUTES: Record<keyof typeof endpoints, Access> = {
   health: 'public',
   setup: 'public',
