@@ -1,3 +1,4 @@
+import { requireContact } from '../contacts/contacts';
 import type { ConversationRow, MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { conversationsOfContact } from '../inbox/conversations';
@@ -19,6 +20,13 @@ async function isReply({ db }: Tx, subscription: SubscriptionRow, arrival: Arriv
   return !arrival.isNewConversation || (await conversationsOfContact(db, subscription.contactId)).length > 1;
 }
 
+/** Someone whom a teammate wrote to first, in the provider's own app, is new when they first write themselves. */
+async function isNewCustomer({ db, workspaceId }: Tx, arrival: Arrival): Promise<boolean> {
+  if (arrival.isNewContact || !arrival.isFirstInbound) return arrival.isNewContact;
+  const contact = await requireContact(db, workspaceId, arrival.conversation.contactId);
+  return contact.nameSource !== 'agent' && (await conversationsOfContact(db, contact.id)).length === 1;
+}
+
 async function followArrival(tx: Tx, triggers: Triggers, arrival: Arrival): Promise<void> {
   const { conversation, message, isNewContact } = arrival;
   const { contactId } = conversation;
@@ -38,7 +46,7 @@ async function followArrival(tx: Tx, triggers: Triggers, arrival: Arrival): Prom
   if (running.length > 0) tx.emit('subscriptions.changed', contactId);
 
   if (conversation.optedOut) return;
-  if (isNewContact) await triggers.onNewContact(tx, contactId);
+  if (await isNewCustomer(tx, arrival)) await triggers.onNewContact(tx, contactId);
   await triggers.onText(
     tx,
     contactId,

@@ -6,6 +6,8 @@ export interface Arrival {
   message: MessageRow;
   isNewConversation: boolean;
   isNewContact: boolean;
+  /** The customer had not written in this conversation before. */
+  isFirstInbound: boolean;
 }
 
 /** How other subjects take part in the inbox's transactions, without the inbox knowing them. */

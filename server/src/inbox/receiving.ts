@@ -61,6 +61,7 @@ export async function receiveMessage(
   );
   const arrival: Arrival = {
     ...novelty,
+    isFirstInbound: before.lastInboundAt === null,
     message,
     conversation: await applyOptOutWords(tx, conversation, message.text),
   };
@@ -81,7 +82,12 @@ export async function receiveEcho(
     direction: 'out',
     status: 'sent',
   });
-  return { ...novelty, message, conversation: await pauseAutomation(services, tx, conversation) };
+  return {
+    ...novelty,
+    isFirstInbound: false,
+    message,
+    conversation: await pauseAutomation(services, tx, conversation),
+  };
 }
 
 /** Edits can repeat and arrive out of order: the one with the highest `editedAt` stands. */

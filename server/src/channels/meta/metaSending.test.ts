@@ -1,6 +1,7 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../../clock';
+import { subscriber } from '../../flows/testing/flowDesk';
 import { eventually } from '../../testing/eventually';
 import { noisyPng } from '../testing/pictures';
 import { allMessages, allTexts, waitForMessage } from '../testing/threads';
@@ -182,6 +183,21 @@ describe('echoes', () => {
 
     await admin.waitForStatus(message, 'sent');
     expect(await allTexts(admin)).toEqual(['Hello', 'Ours']);
+  });
+
+  test('a contact that one made starts the flows for new contacts when they first write', async () => {
+    const { server, admin, graph, open, deliver } = await startMeta('instagram');
+    const steps = [{ type: 'send' as const, text: 'Welcome' }];
+    const body = { name: 'Welcome', steps, trigger: { type: 'newContact' as const }, stopOnReply: true };
+    await admin.call(endpoints.createFlow, { body });
+    await deliver(echoOf('instagram', { mid: 'theirs', text: 'Thanks for the follow' }));
+    const flows = subscriber(admin, (await admin.inbox())[0]!.contactId);
+    expect(await flows.list()).toEqual([]);
+
+    await open();
+    expect(await flows.list()).toMatchObject([{ finishReason: null }]);
+    server.clock.advance(HOUR);
+    await expect.poll(() => graph.sent).toMatchObject([{ text: 'Welcome' }]);
   });
 
   test("a reply typed in Meta's app during one of our sends is kept, as outbound", async () => {
