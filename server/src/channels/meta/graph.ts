@@ -20,8 +20,8 @@ export class Graph {
   }
 
   /** Reads a node: an account, a customer or a file. */
-  get(id: string, fields?: string): Promise<unknown> {
-    return this.request(`/${VERSION}/${encodeURIComponent(id)}${fields ? `?fields=${fields}` : ''}`);
+  get(id: string, query?: Record<string, string>): Promise<unknown> {
+    return this.request(`/${VERSION}/${encodeURIComponent(id)}${query ? `?${new URLSearchParams(query)}` : ''}`);
   }
 
   /** Posts to an edge of the channel's own account. */

@@ -19,11 +19,15 @@ interface Rule {
   kind: FaultKind;
   codes?: number[];
   subcodes?: number[];
+  /** For a fault that has no code of its own. */
+  wording?: RegExp;
   /** Without one, Meta's own words are shown. */
   reason?: string;
   waitMs?: number;
 }
 
+export const TOKEN_REFUSED_NOTICE = 'Meta refused the access token. An admin must enter a new one';
+export const WRONG_SECRET_NOTICE = 'The app secret is wrong, or is for another app than the access token';
 const PERMISSION_CODES = Array.from({ length: 100 }, (_, index) => 200 + index);
 
 const RULES: Rule[] = [
@@ -40,7 +44,13 @@ const RULES: Rule[] = [
   { kind: 'permanent', codes: [131049, 131050, 130472], reason: 'WhatsApp chose not to deliver this message' },
   { kind: 'permanent', codes: [131052, 131053], reason: 'WhatsApp could not use the image' },
   { kind: 'permanent', codes: [131008, 131009, 131021, 131051, 131062] },
-  { kind: 'credentials', codes: [0, 102, 190], reason: 'Meta refused the access token. An admin must enter a new one' },
+  { kind: 'credentials', codes: [0, 102, 190], reason: TOKEN_REFUSED_NOTICE },
+  { kind: 'credentials', wording: /Invalid appsecret_proof/, reason: WRONG_SECRET_NOTICE },
+  {
+    kind: 'credentials',
+    wording: /nonexisting field \(display_phone_number\)/,
+    reason: "The account ID is not a phone number ID. It may be the app's or the business account's",
+  },
   { kind: 'credentials', subcodes: [33], reason: 'The account ID is wrong, or the access token is not for it' },
   { kind: 'credentials', codes: [131042], reason: "The WhatsApp account's payment method has a problem" },
   { kind: 'credentials', codes: [3, 10, 368, 131005, 131031, 131037, 131045, 133010, ...PERMISSION_CODES] },
@@ -58,7 +68,9 @@ const RULES: Rule[] = [
 /** The subcode is read first: code 10 is a closed window with one, and a missing permission without. */
 export function toGraphFault(error: GraphError, status: number = 400): ProviderError {
   const { code = NaN, error_subcode: subcode = NaN } = error;
-  const rule = RULES.find((one) => one.subcodes?.includes(subcode)) ?? RULES.find((one) => one.codes?.includes(code));
+  const rule =
+    RULES.find((one) => one.subcodes?.includes(subcode) || one.wording?.test(error.message ?? '')) ??
+    RULES.find((one) => one.codes?.includes(code));
   const words = error.error_data?.details ?? error.message ?? error.title;
   return new ProviderError(
     rule?.kind ?? (error.is_transient ? 'temporary' : faultOfStatus(status)),

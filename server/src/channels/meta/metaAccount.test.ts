@@ -1,11 +1,11 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { expect, test } from 'vitest';
-import { DAY, HOUR } from '../../clock';
+import { DAY, HOUR, MINUTE } from '../../clock';
 import { eventually } from '../../testing/eventually';
 import { readChannel, waitForMessage } from '../testing/threads';
-import { ACCESS_TOKEN, graphError } from './testing/graphStandIn';
+import { ACCESS_TOKEN, ACCOUNT_IDS, graphError, LOOKALIKE_IDS } from './testing/graphStandIn';
 import { startMeta } from './testing/startMeta';
-import { SCOPED_ID } from './testing/webhooks';
+import { SCOPED_ID, whatsappMessage } from './testing/webhooks';
 
 test('a channel with a bad token is in error, still takes and sends, and recovers by itself', async () => {
   const { server, admin, graph, channel, open } = await startMeta('whatsapp', { accessToken: 'not-yet-valid' });
@@ -32,6 +32,35 @@ test('a token that breaks later puts the channel in error, live, until a send wo
   graph.token = ACCESS_TOKEN;
   await admin.send(id, 'Taken');
   await socket.waitFor('channel.updated', ({ channel }) => channel.status === 'connected');
+});
+
+test.each([
+  ['whatsapp', 'is not a phone number ID'],
+  ['messenger', `call this account ${ACCOUNT_IDS.messenger}`],
+  ['instagram', `call this account ${ACCOUNT_IDS.instagram}`],
+] as const)('on %s, settings with which no webhook would be stored are an error', async (type, reason) => {
+  const { channel, connect } = await startMeta(type, { accountId: LOOKALIKE_IDS[type] });
+  expect(channel.lastError).toContain(reason);
+  if (type !== 'instagram')
+    expect((await connect({ appSecret: 'another' })).lastError).toContain('app secret is wrong');
+});
+
+test('a Page whose token may not read it is connected all the same', async () => {
+  const { admin, graph, channel } = await startMeta('messenger');
+  graph.intercept = ({ method }) => (method === 'GET' ? graphError(10, { status: 403 }) : undefined);
+  expect((await admin.call(endpoints.testChannel, { params: { id: channel.id } })).status).toBe('connected');
+});
+
+test('a WhatsApp file that comes while the token is refused is fetched with the next one', async () => {
+  const { server, admin, graph, channel, deliver } = await startMeta('whatsapp', { accessToken: 'expired' });
+  graph.files.set('plans', { file: Buffer.from('%PDF'), mime: 'application/pdf' });
+  await deliver(whatsappMessage({ type: 'document', document: { id: 'plans' } }));
+  await eventually(() => graph.callsTo('/plans').length > 0);
+  const body = { settings: { accessToken: ACCESS_TOKEN } };
+  await admin.call(endpoints.updateChannel, { params: { id: channel.id }, body });
+  server.clock.advance(MINUTE);
+
+  await waitForMessage(admin, ({ attachmentUrl }) => attachmentUrl);
 });
 
 test('a secret that the provider quotes is not shown', async () => {

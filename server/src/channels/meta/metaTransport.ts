@@ -1,9 +1,10 @@
 import type { Transport } from '../transport';
+import { checkAccount } from './accountCheck';
 import { Graph } from './graph';
 import { META_WEBHOOK_PATH, serveMetaWebhook } from './metaWebhook';
 import { META_TYPES, productOf } from './products';
 import { SETTING_FIELDS, settingsSchema, type MetaSettings } from './settings';
-import { checkAccount, startUpkeep } from './upkeep';
+import { startUpkeep } from './upkeep';
 import { identifyCustomer } from './whatsapp/identity';
 
 export const metaTransport: Transport<MetaSettings> = {

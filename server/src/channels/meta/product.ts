@@ -13,6 +13,8 @@ export interface Batch {
 export interface Product {
   /** The `object` of its webhooks. */
   object: string;
+  /** What to ask of the account, to learn that its ID is of the right kind. */
+  accountFields: string;
   limits(settings: MetaSettings): SendLimits;
   readEntry(entry: unknown): Batch[];
   send(graph: Graph, part: OutboundPart): Promise<string | null>;

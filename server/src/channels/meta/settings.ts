@@ -11,8 +11,11 @@ export const settingsSchema = z.object({
       "Enter the ID from Meta's dashboard, not a phone number or a link",
     ),
   ),
-  accessToken: secretSetting('Access token'),
-  appSecret: secretSetting('App secret'),
+  accessToken: secretSetting('Access token').overwrite((token) => token.replace(/^bearer +/i, '')),
+  // Meta's are in lower case, and the letters' case is part of the key.
+  appSecret: secretSetting('App secret').overwrite((secret) =>
+    secret.replace(/^[0-9a-f]{32}$/i, (hex) => hex.toLowerCase()),
+  ),
   verifyToken: secretSetting('Verify token'),
   humanAgent: z.boolean('Human Agent must be on or off').default(false),
 });

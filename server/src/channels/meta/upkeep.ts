@@ -19,19 +19,10 @@ const subscribedSchema = z.object({ success: z.literal(true) });
 const renewalSchema = z.object({ access_token: secretSetting('Access token') });
 
 /** True if Meta confirms it. */
-async function subscribe(graph: Graph): Promise<boolean> {
+export async function subscribe(graph: Graph): Promise<boolean> {
   const fields = productOf(graph.link.type).webhookFields;
   if (!fields) return false;
   return subscribedSchema.safeParse(await graph.post(`subscribed_apps?subscribed_fields=${fields.join()}`, {})).success;
-}
-
-/** Subscribing proves more than reading the account does, and a Page's messaging token may not be allowed to read. */
-export async function checkAccount(graph: Graph): Promise<void> {
-  const isSubscribed = await subscribe(graph).catch((error: unknown) => {
-    if (error instanceof ProviderError && error.kind === 'credentials') throw error;
-    return false;
-  });
-  if (!isSubscribed) await graph.get(graph.link.settings.accountId, 'id');
 }
 
 async function requestNewToken(graph: Graph): Promise<string | undefined> {

@@ -40,7 +40,7 @@ async function send(graph: Graph, part: OutboundPart, metadata?: string): Promis
 }
 
 async function fetchName(graph: Graph, customerId: string, fields: string): Promise<string | undefined> {
-  const profile = profileSchema.safeParse(await graph.get(customerId, fields)).data;
+  const profile = profileSchema.safeParse(await graph.get(customerId, { fields })).data;
   return joined(' ', profile?.first_name, profile?.last_name) || profile?.name || profile?.username;
 }
 
@@ -48,6 +48,7 @@ const fetchMedia: Product['fetchMedia'] = ({ services, signal }, url) => downloa
 
 export const messenger: Product = {
   object: 'page',
+  accountFields: 'id',
   limits: (settings) => ({ ...sharedLimits(settings), text: { max: 2000, unit: 'utf16' }, perSecond: 300 }),
   readEntry: readMessagingEntry,
   send: (graph, part) => send(graph, part, part.ref),
@@ -66,6 +67,7 @@ export const messenger: Product = {
 
 export const instagram: Product = {
   object: 'instagram',
+  accountFields: 'id,user_id',
   limits: (settings) => ({ ...sharedLimits(settings), text: { max: 1000, unit: 'utf8' }, perSecond: 100 }),
   readEntry: readMessagingEntry,
   send: (graph, part) => send(graph, part),

@@ -1,9 +1,14 @@
+import { createHmac } from 'node:crypto';
 import { bytesOf, HttpProvider, type Call, type Reply } from '../../testing/httpProvider';
 import { download } from '../../testing/pictures';
 
 export const ACCOUNT_IDS = { whatsapp: '100000000000001', messenger: '200000000000002', instagram: '300000000000003' };
 export type MetaType = keyof typeof ACCOUNT_IDS;
 export const ACCESS_TOKEN = 'EAAG-access-token';
+export const APP_SECRET = '0123456789abcdef0123456789abcdef';
+/** Other ids that a dashboard shows: the business account's, the Page's user name, and the app-scoped id. */
+export const LOOKALIKE_IDS = { whatsapp: '900000000000009', messenger: 'acme-shop', instagram: '28000000000000004' };
+const BUSINESS_COUNTRY_CODE = '91';
 
 export interface Sent {
   id: string;
@@ -43,9 +48,12 @@ export class GraphStandIn extends HttpProvider {
     if (!isSigned) return graphError(190, { status: 401, message: `Malformed access token ${call.token}` });
     if (prefix === 'refresh_access_token') return this.renew(searchParams);
     if (prefix !== 'v26.0') return invalid('Unknown path components');
+    const proof = searchParams.get('appsecret_proof');
+    if (proof && proof !== createHmac('sha256', APP_SECRET).update(this.token).digest('hex'))
+      return invalid('Invalid appsecret_proof provided in the API argument');
     if (call.method === 'GET') return this.read(node, searchParams.get('fields'));
 
-    if (node !== ACCOUNT_IDS[this.type]) return graphError(100, { subcode: 33 });
+    if (!this.isAccount(node)) return graphError(100, { subcode: 33 });
     if (edge === 'messages') return this.take(call.body);
     if (this.type === 'whatsapp') return edge === 'media' ? this.upload(call.body) : invalid('Unknown edge');
     return edge === 'subscribed_apps' && searchParams.has('subscribed_fields')
@@ -60,8 +68,18 @@ export class GraphStandIn extends HttpProvider {
     return { json: { access_token: this.token, token_type: 'bearer', expires_in: 5_183_944 } };
   }
 
+  private isAccount(id: string) {
+    return id === ACCOUNT_IDS[this.type] || (this.type !== 'whatsapp' && id === LOOKALIKE_IDS[this.type]);
+  }
+
   private read(id: string, fields: string | null) {
-    if (id === ACCOUNT_IDS[this.type]) return { json: { id } };
+    const own = ACCOUNT_IDS[this.type];
+    if (this.isAccount(id))
+      return { json: this.type === 'instagram' ? { id: LOOKALIKE_IDS.instagram, user_id: own } : { id: own } };
+    if (id === LOOKALIKE_IDS.whatsapp)
+      return fields?.includes('display_phone_number')
+        ? invalid('(#100) Tried accessing nonexisting field (display_phone_number)')
+        : { json: { id } };
     if (this.files.has(id)) return { json: { id, url: `${this.url}/files/${id}` } };
     const profile = this.profiles.get(id);
     if (!profile) return graphError(100, { subcode: 33 });
@@ -91,8 +109,10 @@ export class GraphStandIn extends HttpProvider {
 
   private checkWhatsapp({ messaging_product, to, recipient, type, text, image, biz_opaque_callback_data: ref }: any) {
     if (messaging_product !== 'whatsapp') return 'messaging_product is required';
-    if (!(to ? /^\d+$/.test(to) : /^[A-Z]{2}\.\w+$/.test(recipient))) return 'Wrong to or recipient';
-    const address = { to: to ?? recipient, ref };
+    if (!(to ? /^\+?\d+$/.test(to) : /^[A-Z]{2}\.\w+$/.test(recipient))) return 'Wrong to or recipient';
+    // As Meta documents for a number without its plus.
+    const number = to && (to.startsWith('+') ? to.slice(1) : BUSINESS_COUNTRY_CODE + to);
+    const address = { to: number ?? recipient, ref };
     if (type === 'text')
       return text.body.trim() && text.body.length <= 4096 ? { ...address, text: text.body } : 'Wrong text length';
     if (!this.files.has(image?.id) || image.caption?.length > 1024) return 'Wrong image or caption';

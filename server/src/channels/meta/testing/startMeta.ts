@@ -4,10 +4,9 @@ import { expect } from 'vitest';
 import { startTestServer } from '../../../testing/startTestServer';
 import type { TestServerOptions } from '../../../testing/testServer';
 import { waitForMessage } from '../../testing/threads';
-import { ACCESS_TOKEN, ACCOUNT_IDS, GraphStandIn, type MetaType } from './graphStandIn';
+import { ACCESS_TOKEN, ACCOUNT_IDS, APP_SECRET, GraphStandIn, type MetaType } from './graphStandIn';
 import { messagingBody, whatsappBody, whatsappMessage } from './webhooks';
 
-export const APP_SECRET = 'app-secret-of-acme';
 export const VERIFY_TOKEN = 'verify-token-of-acme';
 
 export function signature(body: string, secret = APP_SECRET) {

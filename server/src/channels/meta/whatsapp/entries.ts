@@ -43,7 +43,9 @@ const valueSchema = z.object({
   message_echoes: listOf(messageSchema),
   statuses: listOf(statusSchema),
 });
-const entrySchema = z.object({ changes: listOf(z.object({ value: valueSchema })) });
+/** A `history` change has the same shape, and holds the old chats of a number that is shared with the Business app. */
+const changeSchema = z.object({ field: maybeText, value: valueSchema }).refine(({ field }) => field !== 'history');
+const entrySchema = z.object({ changes: listOf(changeSchema) });
 
 type RawMessage = z.infer<typeof messageSchema>;
 type Profile = z.infer<typeof profileSchema>;

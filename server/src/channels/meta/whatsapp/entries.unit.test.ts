@@ -81,3 +81,9 @@ test('read and played count as delivered, and a failure says why', () => {
     { status: 'failed', reason: expect.stringContaining('cannot be reached') },
   ]);
 });
+
+test("a shared number's old chats are not taken for new messages", () => {
+  const [entry] = whatsappBody({ messages: [whatsappMessage('From last year')] }).entry;
+  entry!.changes[0]!.field = 'history';
+  expect(readWhatsappEntry(entry)).toEqual([]);
+});

@@ -6,6 +6,7 @@ import { addressField, messageIdField } from '../../payloads';
 import { downloadMedia, imageForm } from '../../providerHttp';
 import { ProviderError, type DownloadedMedia, type OutboundPart } from '../../transport';
 import type { Graph } from '../graph';
+import { TOKEN_REFUSED_NOTICE } from '../graphErrors';
 import type { Product } from '../product';
 import { readAddress } from './address';
 import { readWhatsappEntry } from './entries';
@@ -34,7 +35,8 @@ async function send(graph: Graph, { to, text, image, ref }: OutboundPart): Promi
   const answer = await graph.post('messages', {
     messaging_product: 'whatsapp',
     recipient_type: 'individual',
-    ...(number ? { to: number } : { recipient: userId }),
+    // Without the plus, Meta may put the business's own country code in front.
+    ...(number ? { to: `+${number}` } : { recipient: userId }),
     ...(image
       ? { type: 'image', image: { id: await upload(graph, image), caption: text || undefined } }
       : { type: 'text', text: { body: text } }),
@@ -44,7 +46,12 @@ async function send(graph: Graph, { to, text, image, ref }: OutboundPart): Promi
 }
 
 async function fetchMedia(graph: Graph, mediaId: string): Promise<DownloadedMedia> {
-  const url = fileSchema.safeParse(await graph.get(mediaId)).data?.url;
+  const answer = await graph.get(mediaId).catch((error: unknown) => {
+    // The file outlasts a token, which an admin may be about to replace.
+    const isTokenRefused = error instanceof ProviderError && error.message === TOKEN_REFUSED_NOTICE;
+    throw isTokenRefused ? new ProviderError('temporary', error.message) : error;
+  });
+  const url = fileSchema.safeParse(answer).data?.url;
   if (!url) throw new ProviderError('permanent', 'WhatsApp gave no address for the file');
   const { origin } = new URL(url);
   const isMeta = META_ORIGIN.test(origin) || origin === new URL(graph.origin).origin;
@@ -53,6 +60,7 @@ async function fetchMedia(graph: Graph, mediaId: string): Promise<DownloadedMedi
 
 export const whatsapp: Product = {
   object: 'whatsapp_business_account',
+  accountFields: 'id,display_phone_number',
   limits: () => ({
     text: { max: 4096, unit: 'utf16' },
     image: { maxBytes: 5_000_000, caption: 1024 },
