@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { describeContactCard, describeLocation, joined, lines } from '../inbound/descriptions';
 import type { Content, RemoteMedia } from '../inbound/updates';
 import { addressField, listOf, maybe, maybeNumber, maybeText } from '../payloads';
+import { wordsOf } from './richText';
 
 const fileSchema = z.object({
   file_id: addressField,
@@ -13,11 +14,13 @@ const fileSchema = z.object({
 });
 const file = maybe(fileSchema);
 const pointSchema = z.object({ latitude: maybeNumber, longitude: maybeNumber });
+const options = listOf(z.object({ text: z.string() }));
 const links = listOf(z.object({ type: z.literal('text_link'), url: z.string() }));
 
 export const contentSchema = z.object({
   text: maybeText,
   caption: maybeText,
+  rich_message: z.unknown().optional(),
   entities: links,
   caption_entities: links,
   photo: listOf(fileSchema),
@@ -33,7 +36,8 @@ export const contentSchema = z.object({
   location: maybe(pointSchema),
   venue: maybe(z.object({ location: maybe(pointSchema), title: maybeText, address: maybeText })),
   contact: maybe(z.object({ phone_number: maybeText, first_name: maybeText, last_name: maybeText })),
-  poll: maybe(z.object({ question: maybeText, options: listOf(z.object({ text: z.string() })) })),
+  poll: maybe(z.object({ question: maybeText, options })),
+  checklist: maybe(z.object({ title: maybeText, tasks: options })),
   dice: maybe(z.object({ emoji: maybeText, value: maybeNumber })),
 });
 type RawContent = z.infer<typeof contentSchema>;
@@ -58,17 +62,22 @@ function findFile(raw: RawContent): RemoteMedia | undefined {
   return undefined;
 }
 
+function describeList(kind: string, title: string | undefined, items: z.infer<typeof options>): string {
+  return lines(joined(': ', kind, title), items.map(({ text }) => `- ${text}`).join('\n'));
+}
+
 export function readContent(raw: RawContent): Content {
-  const { sticker, venue, contact, poll, dice } = raw;
+  const { sticker, venue, contact, poll, checklist, dice } = raw;
   const point = raw.location ?? venue?.location;
   const text = lines(
-    raw.text ?? raw.caption,
+    raw.text ?? raw.caption ?? wordsOf(raw.rich_message),
     // Words that are a link carry its address beside the text.
     [...raw.entities, ...raw.caption_entities].map(({ url }) => url).join('\n'),
     sticker && joined(' ', 'Sticker', sticker.emoji),
     point && describeLocation({ ...point, name: venue?.title, address: venue?.address }),
     contact && describeContactCard(joined(' ', contact.first_name, contact.last_name), [contact.phone_number]),
-    poll && lines(joined(': ', 'Poll', poll.question), poll.options.map((option) => `- ${option.text}`).join('\n')),
+    poll && describeList('Poll', poll.question, poll.options),
+    checklist && describeList('Checklist', checklist.title, checklist.tasks),
     dice && joined(' ', dice.emoji, dice.value?.toString()),
   );
   const found = findFile(raw);

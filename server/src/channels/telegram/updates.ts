@@ -23,8 +23,15 @@ const messageSchema = contentSchema.extend({
   edit_date: maybeTime(SECOND),
 });
 
+/** Telegram reports these changes to a chat as messages, though the customer said nothing. */
+const CHAT_NEWS = ['pinned_message', 'message_auto_delete_timer_changed', 'chat_background_set'];
+const saidSchema = z
+  .looseObject({})
+  .refine((raw) => !CHAT_NEWS.some((field) => field in raw))
+  .pipe(messageSchema);
+
 const updateSchema = z.object({
-  message: maybe(messageSchema),
+  message: maybe(saidSchema),
   edited_message: maybe(messageSchema),
   message_reaction: maybe(placeSchema.extend({ new_reaction: listOf(z.object({ emoji: z.string() })) })),
 });

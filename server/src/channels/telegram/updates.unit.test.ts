@@ -1,3 +1,4 @@
+import type { RichBlock } from '@grammyjs/types';
 import { expect, test } from 'vitest';
 import { telegramMessage } from './testing/startTelegram';
 import { readUpdate } from './updates';
@@ -28,12 +29,36 @@ test.each([
     { text: 'This', entities: [{ type: 'bold' }, { type: 'text_link', url: 'https://shop.example' }] },
     'This\nhttps://shop.example',
   ],
+  [{ checklist: { title: 'Order', tasks: [{ id: 1, text: 'Oak' }] } }, 'Checklist: Order\n- Oak'],
   [{ story: { id: 1 } }, ''],
 ])('%j is text', (content, text) => {
   expect(read(content)).toMatchObject([{ type: 'message', text, media: [] }]);
 });
 
+test('a rich message keeps its words', () => {
+  const cell = (text: string) => ({ text, align: 'left', valign: 'top' }) as const;
+  const blocks: RichBlock[] = [
+    {
+      type: 'paragraph',
+      text: ['I want ', { type: 'url', text: { type: 'bold', text: 'this' }, url: 'https://a.example' }],
+    },
+    { type: 'divider' },
+    { type: 'list', items: [{ label: '1.', blocks: [{ type: 'paragraph', text: 'Oak' }] }] },
+    {
+      type: 'table',
+      cells: [
+        [cell('Size'), cell('Count')],
+        [cell('L'), cell('2')],
+      ],
+    },
+  ];
+  expect(read({ rich_message: { blocks } })).toMatchObject([
+    { text: 'I want this https://a.example\n1. Oak\nSize | Count\nL | 2' },
+  ]);
+});
+
 test('groups and other kinds of update add nothing', () => {
   expect(read({ text: 'Hi', chat: { id: -100, type: 'supergroup' } })).toEqual([]);
+  expect(read({ pinned_message: telegramMessage(1, 'Hi') })).toEqual([]);
   expect(readUpdate({ update_id: 1, my_chat_member: {} })).toEqual([]);
 });
