@@ -1,7 +1,8 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { expect, test } from 'vitest';
-import { ACCESS_TOKEN, ACCOUNT_IDS } from './meta/testing/graphStandIn';
-import { APP_SECRET, startMeta, VERIFY_TOKEN } from './meta/testing/startMeta';
+import { ACCESS_TOKEN, ACCOUNT_IDS, APP_SECRET } from './meta/testing/graphStandIn';
+import { startMeta, VERIFY_TOKEN } from './meta/testing/startMeta';
+import { connectSmpp, startSms } from './smpp/testing/startSms';
 import { BOT_TOKEN } from './telegram/testing/botApiStandIn';
 import { startTelegram } from './telegram/testing/startTelegram';
 import { readChannel } from './testing/threads';
@@ -86,6 +87,43 @@ test('bad settings are named by field, and an account connects once', async () =
     'settings.deliverUrl',
   ]);
   await expect(connect({})).rejects.toThrow('already connected');
+});
+
+test('a bot or an SMPP account connects once on the whole server, until it is disconnected', async () => {
+  const { server, admin, smsc, channel } = await startSms();
+  const stranger = await server.addWorkspace();
+  await expect(connectSmpp(admin, smsc.port, { sender: 'Acme' })).rejects.toThrow(
+    /already connected, as .*Sales line.*only some of its messages/,
+  );
+  await expect(connectSmpp(stranger, smsc.port)).rejects.toThrow('in another workspace');
+  const params = { id: (await connectSmpp(admin, smsc.port, { systemId: 'second' })).id };
+  const body = { settings: { systemId: channel.settings.systemId } };
+  expect((await admin.attempt(endpoints.updateChannel, { params, body })).status).toBe(409);
+  await admin.call(endpoints.disconnectChannel, { params: { id: channel.id } });
+  expect((await admin.attempt(endpoints.updateChannel, { params, body })).status).toBe(200);
+
+  const connectBot = (owner: typeof admin, botToken: string) =>
+    owner.call(endpoints.createChannel, {
+      body: { type: 'telegram', label: 'Bot', transport: 'telegram', settings: { botToken } },
+    });
+  await connectBot(stranger, '7000000001:a-guess-claims-nothing');
+  await connectBot(admin, BOT_TOKEN);
+  await expect(connectBot(await server.addWorkspace(), BOT_TOKEN)).rejects.toThrow('in another workspace');
+});
+
+test('credentials are taken as people paste them', async () => {
+  const meta = await startMeta('whatsapp', {
+    accountId: `\u200e${ACCOUNT_IDS.whatsapp} `,
+    accessToken: `Bearer ${ACCESS_TOKEN}\u200b\n`,
+    appSecret: APP_SECRET.toUpperCase(),
+  });
+  expect(meta.channel.status).toBe('connected');
+  await meta.open();
+
+  const { admin, channel } = await startTelegram({ botToken: `Bot ${BOT_TOKEN}`, webhookSecret: ' ' });
+  const body = { settings: { botToken: `https://api.telegram.org/bot${BOT_TOKEN}/` } };
+  expect(channel.status).toBe('connected');
+  expect((await admin.call(endpoints.updateChannel, { params: { id: channel.id }, body })).status).toBe('connected');
 });
 
 test("only the workspace's admins change a channel or see its settings", async () => {

@@ -10,6 +10,7 @@ import { askProvider } from './faults';
 import { ProviderError, type Link, type Transport } from './transport';
 
 const CHECK_TIMEOUT_MS = 10 * SECOND;
+const MOST_CHANNELS = 500;
 
 function requireTransport({ channels }: Services, name: string, type: ChannelType): Transport {
   const usable = channels.transports.filter((transport) => transport.types.includes(type));
@@ -22,26 +23,54 @@ function requireTransport({ channels }: Services, name: string, type: ChannelTyp
   return transport;
 }
 
+/** Without the spaces around it, and the invisible marks that come along from a web page or a chat. */
+function tidied(value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/\p{Cf}/gu, '').trim() : value;
+}
+
 /** Errors are named `settings.<key>`. A null or blank setting is one that is not set. */
 function parseSettings(transport: Transport, given: Record<string, unknown>): unknown {
-  const settings = Object.fromEntries(Object.entries(given).filter(([, value]) => value !== null && value !== ''));
+  const entries = Object.entries(given).map(([key, value]) => [key, tidied(value)]);
+  const settings: unknown = Object.fromEntries(entries.filter(([, value]) => value !== null && value !== ''));
   return parseInput(z.object({ settings: transport.settings }), { settings }).settings;
 }
 
-/** Two channels on one account would each store every message. */
-async function requireOwnAccount(tx: Tx, row: ChannelRow): Promise<void> {
-  if (row.account === null) return;
-  const twin = await tx.db
+function loginOf({ channels }: Services, row: ChannelRow): string | undefined {
+  const { link } = channels.open(row);
+  return link?.transport.login?.(link.settings);
+}
+
+/** Anyone can enter an account's id, so across workspaces only its credentials count as a claim to it. */
+async function requireOwnAccount(services: Services, tx: Tx, row: ChannelRow): Promise<void> {
+  const login = loginOf(services, row);
+  const others = await tx.db
     .selectFrom('channels')
-    .select('label')
-    .where('workspaceId', '=', tx.workspaceId)
+    .selectAll()
     .where('transport', '=', row.transport)
     .where('type', '=', row.type)
-    .where('account', '=', row.account)
     .where('sealedSettings', 'is not', null)
     .where('id', '!=', row.id)
-    .executeTakeFirst();
-  if (twin) throw new ApiError('conflict', `This account is already connected, as "${twin.label}"`);
+    .execute();
+  const twin = others.find(
+    (other) =>
+      (row.account !== null && other.account === row.account && other.workspaceId === row.workspaceId) ||
+      (login !== undefined && loginOf(services, other) === login),
+  );
+  if (!twin) return;
+  const place = twin.workspaceId === row.workspaceId ? `as "${twin.label}"` : 'in another workspace';
+  const harm = login === undefined ? 'each store every message' : 'each get only some of its messages';
+  throw new ApiError('conflict', `This account is already connected, ${place}. Two channels would ${harm}`);
+}
+
+async function requireRoomForChannel({ db, workspaceId }: Tx): Promise<void> {
+  const connected = await db
+    .selectFrom('channels')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('sealedSettings', 'is not', null)
+    .execute();
+  if (connected.length >= MOST_CHANNELS)
+    throw new ApiError('conflict', `A workspace can have at most ${MOST_CHANNELS} connected channels`);
 }
 
 export async function createChannel(
@@ -51,8 +80,9 @@ export async function createChannel(
 ): Promise<ChannelRow> {
   const transport = requireTransport(services, body.transport, body.type);
   const settings = parseSettings(transport, body.settings);
+  await requireRoomForChannel(tx);
   const row = await insertChannel(services, tx, { ...body, settings, account: transport.account?.(settings) });
-  await requireOwnAccount(tx, row);
+  await requireOwnAccount(services, tx, row);
   return row;
 }
 
@@ -73,6 +103,7 @@ export async function editChannel(
 ): Promise<ChannelRow> {
   const label = body.label ?? before.label;
   if (!body.settings) return changeChannel(tx, before, { label });
+  if (before.sealedSettings === null) await requireRoomForChannel(tx);
 
   const transport = requireTransport(services, before.transport, before.type);
   const stored = services.channels.open(before).link?.settings as Record<string, unknown> | undefined;
@@ -90,7 +121,7 @@ export async function editChannel(
     sealedSettings: services.keyring.seal(JSON.stringify(settings)),
     lastError: null,
   });
-  await requireOwnAccount(tx, row);
+  await requireOwnAccount(services, tx, row);
 
   const { replyWindowMs } = transport.limits(row.type, settings);
   if (replyWindowMs !== null) {

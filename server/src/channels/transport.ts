@@ -71,6 +71,8 @@ export interface Transport<Settings = unknown> {
   limits(type: ChannelType, settings: Settings): SendLimits;
   /** Names the provider's account. A workspace's channels never share one, and one with customers never changes it. */
   account?(settings: Settings): string;
+  /** Where a provider hands each message to one connection only: the credentials, which no two channels may share. */
+  login?(settings: Settings): string;
   links?(link: Link<Settings>, publicUrl: string): ChannelLink[];
   /** Adds its webhooks, in a Fastify scope of its own. */
   routes?(http: FastifyInstance, services: Services): Promise<void> | void;

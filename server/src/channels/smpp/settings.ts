@@ -15,7 +15,7 @@ function bindSetting(label: string): z.ZodString {
 export const smppSettings = z.object({
   host: requiredText('Host', 253)
     .toLowerCase()
-    .overwrite((host) => host.replace(/^\w+:\/\/|\/$|[[\]]/g, ''))
+    .overwrite((host) => host.replace(/^\w+:\/\/|[./]+$|[[\]]/g, ''))
     .refine(
       (host) => /^[\w.-]+$/.test(host) || z.ipv6().safeParse(host).success,
       'Enter the host alone, such as smpp.example.com: the port has its own field',

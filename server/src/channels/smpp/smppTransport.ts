@@ -25,6 +25,8 @@ export const smppTransport: Transport<SmppSettings> = {
     concurrency: WINDOW,
     idempotent: false,
   }),
+  login: ({ host, port, systemId, password, systemType }) =>
+    JSON.stringify([host, port, systemId, password, systemType]),
   check: (link, services, signal) => BindDirectory.of(services).check(link, signal),
   checkIsProof: true,
   connect(link, services) {

@@ -6,7 +6,7 @@ import type { Link } from '../transport';
 export const settingsSchema = z.object({
   // It goes into the path of every call, so it may hold nothing that would change the address.
   botToken: secretSetting('Bot token')
-    .overwrite((token) => token.replace(/^bot(?=\d+:)/i, ''))
+    .overwrite((token) => token.replace(/^(https:\/\/api\.telegram\.org)?\/?bot ?(?=\d+:)|\/+$/gi, ''))
     .regex(/^[\w:-]+$/, 'Enter the token alone, as BotFather gave it: 123456789:AAF…'),
   mode: z
     .string('Mode must be polling or webhook')

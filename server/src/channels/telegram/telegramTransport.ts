@@ -44,6 +44,7 @@ export const telegramTransport: Transport<TelegramSettings> = {
   }),
   // A token starts with its bot's id, which stays when the token is replaced.
   account: ({ botToken }) => botToken.replace(/:.*/, ''),
+  login: ({ botToken }) => botToken,
   links: ({ id, settings }, publicUrl) =>
     settings.mode === 'webhook'
       ? [{ kind: 'webhook', label: 'Webhook address', value: publicUrl + webhookPath(id) }]
