@@ -52,6 +52,19 @@ test('downloads a model on first need, with progress, then translates, pivots an
   expect(await eventually(async () => (await stored(next)).translations.en)).toBe('want two');
 });
 
+test('tells a model that writes several languages which one to write', async () => {
+  const hub = await startHubStandIn({
+    'Xenova/opus-mt-en-vi': toyModelFiles({ '>>vie<<': '(vi)', thanks: 'cảm-ơn' }),
+    'Xenova/opus-mt-en-mul': toyModelFiles({ '>>tur<<': '(tr)', '>>pol<<': '(pl)', thanks: 'ok' }),
+  });
+  onTestFinished(() => hub.close());
+  const { receive, translate } = await startInbox({ MODEL_DOWNLOADS: 'on', HF_ENDPOINT: hub.url });
+  const message = await receive('thanks');
+  const into = (targetLang: string) => eventually(async () => (await translate(message, { targetLang })).body.text);
+
+  expect([await into('vi'), await into('tr'), await into('pl')]).toEqual(['(vi) cảm-ơn', '(tr) ok', '(pl) ok']);
+});
+
 test('names a pair that has no model, or whose model the hub lacks', async () => {
   const hub = await startHub();
   const { receive, translate } = await startInbox({ MODEL_DOWNLOADS: 'on', HF_ENDPOINT: hub.url });

@@ -47,11 +47,13 @@ const DEFAULT_PAIRS: Choices['pairs'] = {
     ].map((pair) => [pair, { model: `Xenova/opus-mt-${pair}` }]),
   ),
   'en-ar': { model: 'Xenova/opus-mt-en-ar', prefix: '>>ara<<' },
+  'en-vi': { model: 'Xenova/opus-mt-en-vi', prefix: '>>vie<<' },
   'en-zh': { model: 'Xenova/opus-mt-en-zh', prefix: '>>cmn_Hans<<' },
   'pt-en': { model: 'Xenova/opus-mt-ROMANCE-en' },
   'en-pt': { model: 'Xenova/opus-mt-en-ROMANCE', prefix: '>>pt_br<<' },
   'en-pl': { model: 'Xenova/opus-mt-en-mul', prefix: '>>pol<<' },
-  'en-tr': { model: 'onnx-community/opus-mt-tc-big-en-tr' },
+  // The ONNX copy of opus-mt-tc-big-en-tr would be better, but its tokenizer.json numbers the words wrongly.
+  'en-tr': { model: 'Xenova/opus-mt-en-mul', prefix: '>>tur<<' },
 };
 
 function readChoices(file: string): Choices {

@@ -3,6 +3,8 @@ import type { Generated, Jobs } from './jobs';
 import { type Loaded, loadModel } from './loadedModels';
 
 const TARGET_TOKEN = /^>>\w+<<$/;
+/** OPUS-MT has 512 positions, and fails outright past them. */
+const MAX_TRANSLATION_TOKENS = 500;
 
 interface Limits {
   maxTokens: number;
@@ -46,7 +48,7 @@ function encode({ tokenizer }: Loaded, prefix: string, text: string): number[] {
 export const translate: Jobs['translate'] = async ({ folder, prefix, text }) => {
   const loaded = await loadModel(folder, 'AutoModelForSeq2SeqLM');
   const ids = encode(loaded, prefix, text);
-  return generate(loaded, ids, { maxTokens: 3 * ids.length + 10 });
+  return generate(loaded, ids, { maxTokens: Math.min(3 * ids.length + 10, MAX_TRANSLATION_TOKENS) });
 };
 
 export const chat: Jobs['chat'] = async ({ folder, turns, maxTokens, stopAt }) => {
