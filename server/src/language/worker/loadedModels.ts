@@ -38,8 +38,14 @@ export async function loadModel(
       session_options: {
         intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
         interOpNumThreads: 1,
-        // Threads that spin while they wait take the cores that the inbox needs.
-        extra: { session: { intra_op: { allow_spinning: '0' } } },
+        extra: {
+          session: {
+            // Threads that spin while they wait take the cores that the inbox needs.
+            intra_op: { allow_spinning: '0' },
+            // Unpacks the 8-bit output layer once, at load. Otherwise that is done for every token, and is most of the work.
+            disable_quant_qdq: '1',
+          },
+        },
       },
     }),
   };
