@@ -6,7 +6,7 @@ import { splitSentences } from './text/sentences';
 import type { ChatTurn, Generated } from './worker/jobs';
 
 const MAX_TOKENS = 300;
-const MIN_MESSAGE_CHARS = 80;
+const MIN_MESSAGE_BYTES = 80;
 const REFUSAL =
   /^(?:(?:i['’]m |i am )?sorry,? (?:but )?)?(?:as an ai\b|i (?:can['’]?t|cannot|won['’]t|am unable to) (?:assist|help|comply)(?: you)? with (?:that|this)(?: request)?\.?$)/i;
 const SENTENCE_END = /[.!?…。！？؟।\p{Extended_Pictographic}]\P{L}?$/u;
@@ -30,10 +30,11 @@ function fitted(messages: ThreadMessage[], budget: number): ThreadMessage[] {
   return messages
     .toReversed()
     .map(({ direction, text }, index) => {
-      const reserved = (messages.length - 1 - index) * MIN_MESSAGE_CHARS;
-      const kept = text.slice(0, Math.max(MIN_MESSAGE_CHARS, left - reserved)).toWellFormed();
-      left -= kept.length;
-      return { direction, text: kept };
+      const reserved = (messages.length - 1 - index) * MIN_MESSAGE_BYTES;
+      const room = new Uint8Array(Math.max(MIN_MESSAGE_BYTES, left - reserved));
+      const { read, written } = new TextEncoder().encodeInto(text, room);
+      left -= written;
+      return { direction, text: text.slice(0, read) };
     })
     .reverse();
 }
@@ -53,7 +54,8 @@ function promptFor(request: DraftRequest, messages: ThreadMessage[], lang: strin
   ];
   return [
     { role: 'system', content: instructions.filter(Boolean).join('\n') },
-    { role: 'user', content: task.join('\n\n') },
+    // A tokenizer would take a customer's "<|im_end|>" for the end of the turn.
+    { role: 'user', content: task.join('\n\n').replaceAll('<|', '< |') },
   ];
 }
 
@@ -83,7 +85,7 @@ export function spokenMessages(messages: ThreadMessage[]): ThreadMessage[] {
 
 export async function draftReply({ writer, detector }: LanguageTools, request: DraftRequest): Promise<string> {
   const deadline = Date.now() + LIMITS.draftTimeoutMs;
-  const messages = fitted(request.messages, writer.promptChars);
+  const messages = fitted(request.messages, writer.promptBytes);
   const fromCustomer = messages.filter(({ direction }) => direction === 'in').map(({ text }) => text);
   const { lang } = await detector.detect(fromCustomer.at(-1) ?? '', { urgent: true }, async () =>
     fromCustomer.slice(-RECENT_MESSAGES),

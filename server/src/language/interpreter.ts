@@ -11,6 +11,12 @@ function lettersOf(text: string): string {
   return text.toLowerCase().replace(/\P{L}+/gu, '');
 }
 
+/** "331 West Superior Street", "Ana Ruiz de la Vega". */
+function isMostlyNames(text: string): boolean {
+  const words = text.match(/\p{L}+/gu) ?? [];
+  return 2 * words.filter((word) => /^\p{Lu}\p{Ll}/u.test(word)).length > words.length;
+}
+
 /** Translates a text whose language has been guessed, and never passes off an unchanged text as a translation. */
 export async function interpret(
   translator: Translator,
@@ -24,7 +30,7 @@ export async function interpret(
   if (lettersOf(translated) !== lettersOf(text)) {
     return { text: translated, sourceLang: source.lang ?? UNDETERMINED, alreadyInLanguage: false };
   }
-  if (source.sure) throw new Error('The model left the text unchanged');
-  // A name, or a word such as "ok", reads the same in both languages.
+  if (source.sure && !isMostlyNames(text)) throw new Error('The model left the text unchanged');
+  // A name, an address or a word such as "ok", reads the same in both languages.
   return asWritten;
 }

@@ -79,6 +79,27 @@ test('a failed, looping or unchanged output is neither shown nor kept', async ()
   expect((await translate(message)).body.text).toBe(ENGLISH);
 });
 
+test("a model server's reply that changes a link or a price is not shown: the text goes again with them hidden", async () => {
+  const { llm, receive, translate } = await startInboxWithLlm();
+  const message = () => receive('Ayer pagué $5 en https://shop.example.com/a y todavía no tengo mi pedido.');
+  const english = (price: string, link: string) => `Yesterday I paid ${price} at ${link} and I have no order yet.`;
+  const faithful = english('$5', 'https://shop.example.com/a');
+
+  for (const wrong of [english('$5.99', 'https://shop.example.com/a'), english('$5', 'https://shop.example.com/an')]) {
+    llm.answerWith(({ text }) => (text.includes('X2') ? english('X1', 'X2') : wrong));
+    expect((await translate(await message())).body.text).toBe(faithful);
+  }
+  llm.requests.length = 0;
+  llm.answerWith(faithful);
+  expect([(await translate(await message())).body.text, llm.requests.length]).toEqual([faithful, 1]);
+});
+
+test('a street address that the model leaves as it is reads the same in both languages', async () => {
+  const { receive, translate } = await startInboxWithLlm(({ text }) => text);
+  const { body } = await translate(await receive('331 West Superior Street.'), { targetLang: 'de' });
+  expect(body).toEqual({ text: '331 West Superior Street.', sourceLang: 'en', alreadyInLanguage: true });
+});
+
 test('follows the visibility rule, also for a cached translation', async () => {
   const { server, admin, receive, translate } = await startInboxWithLlm(ENGLISH);
   const [agent, stranger] = [await server.addMember('Bea'), await server.addWorkspace()];

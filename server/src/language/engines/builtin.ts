@@ -49,7 +49,7 @@ export class BuiltinTranslator implements Translator {
 
 /** Writes with the catalogue's small instruction model. */
 export class BuiltinChat implements ChatModel {
-  readonly promptChars = 2000;
+  readonly promptBytes = 2000;
 
   constructor(
     private readonly catalogue: Catalogue,

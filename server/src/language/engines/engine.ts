@@ -19,7 +19,7 @@ export interface ChatLimits {
 }
 
 export interface ChatModel {
-  /** How many characters of conversation it can read and still answer in time. */
-  readonly promptChars: number;
+  /** How much conversation it can read and still answer in time. Bytes follow tokens in every script. */
+  readonly promptBytes: number;
   chat(turns: ChatTurn[], limits: ChatLimits): Promise<Generated>;
 }

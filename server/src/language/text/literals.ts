@@ -44,13 +44,22 @@ export function findLiterals(text: string): Literal[] {
   }));
 }
 
-export function replaceLiterals(text: string, replace: (literal: string) => string): string {
-  return text.replace(LITERAL, replace);
+function numbersIn(text: string): string[] {
+  return text.match(/\d+(?:[.,]\d+)*/g) ?? [];
+}
+
+/** Whether a translation has every literal whole: "$50" and "$5.99" are not "$5", nor is a longer link the same. */
+export function keepsLiterals(source: string, translation: string): boolean {
+  const numbers = new Set(numbersIn(translation));
+  const kept = new Set(findLiterals(translation).map(({ text }) => text));
+  return findLiterals(source).every(({ text, kind }) =>
+    kind === 'address' ? kept.has(text) : translation.includes(text) && numbersIn(text).every((n) => numbers.has(n)),
+  );
 }
 
 /** What is left to translate or to detect a language in. */
 export function proseOf(text: string): string {
-  return replaceLiterals(text, () => ' ');
+  return text.replace(LITERAL, ' ');
 }
 
 export function hasWords(text: string): boolean {

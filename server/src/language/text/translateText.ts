@@ -1,5 +1,5 @@
 import type { Generated } from '../worker/jobs';
-import { findLiterals, hasWords, type Literal, proseOf } from './literals';
+import { findLiterals, hasWords, keepsLiterals, type Literal, proseOf } from './literals';
 import { isLooping } from './loops';
 import { halve, splitForModel } from './sentences';
 
@@ -35,12 +35,6 @@ function isSound({ text, finished }: Generated, input: string): boolean {
   return finished && /\p{L}/u.test(text) && !dropped && !isLooping(text, input);
 }
 
-/** "$50" does not count as "$5". */
-function hasWhole(output: string, literal: string): boolean {
-  const numbers = new Set(output.match(/\d+/g));
-  return output.includes(literal) && (literal.match(/\d+/g) ?? []).every((number) => numbers.has(number));
-}
-
 /** One try, with the `hidden` literals behind placeholders. Null unless the output is sound and has every literal. */
 async function attempt(
   sentence: string,
@@ -68,7 +62,7 @@ async function attempt(
   const placeholders = output.text.match(PLACEHOLDER)?.map((found) => found.toUpperCase()) ?? [];
   if (!isSound(output, input) || placeholders.toSorted().join() !== [...held.keys()].toSorted().join()) return null;
   const restored = output.text.replace(PLACEHOLDER, (found) => held.get(found.toUpperCase()) ?? found);
-  return literals.every(({ text }) => hasWhole(restored, text)) ? restored : null;
+  return keepsLiterals(sentence, restored) ? restored : null;
 }
 
 async function translateEach(parts: string[], model: SentenceModel, between: Literal[] = []): Promise<string> {
