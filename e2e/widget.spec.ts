@@ -97,6 +97,24 @@ test('messages whose answers were lost go again after a reload, once each and in
   expect(await allTexts(server.admin)).toEqual(['One', 'Two', 'Back']);
 });
 
+test('behind a proxy that swallows sockets and uploads, replies come and an image holds up no text', async ({
+  page,
+  server,
+}) => {
+  await page.routeWebSocket(/socket$/, () => {});
+  await page.route('**/images/*', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }));
+  const widget = await openWidget(page, server);
+  const image = { name: 'a.png', mimeType: 'image/png', buffer: await plainPng() };
+  await widget.panel.locator('[type=file]').setInputFiles(image);
+  await widget.write('Hello');
+  const { conversationId } = await waitForMessage(server.admin, 'Hello');
+  await expect(widget.log.getByText('Not sent. The image could not be uploaded')).toBeVisible();
+  await expect(widget.log.getByRole('form')).toBeVisible();
+
+  await server.admin.waitForStatus(await server.admin.send(conversationId, 'Hi'), 'delivered');
+  await expect(widget.bubbles).toHaveText(['Hello', 'Hi']);
+});
+
 test('a long history comes a page at a time', async ({ page, server }) => {
   const widget = await openWidget(page, server);
   await widget.write('Hello');

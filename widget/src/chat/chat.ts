@@ -6,10 +6,15 @@ import { randomHex, type Memory } from './memory';
 import { Outbox } from './outbox';
 import { EMPTY_THREAD, repliesAfter, withLatest, withOlder } from './thread';
 
+/** Where no socket gets through. */
+const POLL_MS = { watched: 3000, unwatched: 15_000 };
+
 /** The visitor's side of one conversation. It knows nothing of the page. */
 export class Chat {
   thread = EMPTY_THREAD;
+  isOpen = false;
   readonly outbox: Outbox;
+  private polledAt = 0;
   private onChange = (): void => {};
   private readonly refresh = new Errand(
     () => this.fetchLatest(),
@@ -56,6 +61,7 @@ export class Chat {
       if (key === 'unsent' || key === null) this.refresh.request();
       onChange();
     });
+    setInterval(() => this.poll(), POLL_MS.watched);
     catchUp();
   }
 
@@ -95,6 +101,15 @@ export class Chat {
     if (details) await this.api.sendDetails(details);
     this.memory.set('detailsAsked', true);
     this.onChange();
+  }
+
+  private poll(): void {
+    // A refresh that failed is tried again by itself, and less often.
+    if (this.live.isUp || this.refresh.failure || this.thread.messages.length === 0) return;
+    const isWatched = this.isOpen && !document.hidden;
+    if (!isWatched && performance.now() - this.polledAt < POLL_MS.unwatched) return;
+    this.polledAt = performance.now();
+    this.refresh.request();
   }
 
   private outboxChanged(): void {

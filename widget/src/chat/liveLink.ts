@@ -4,8 +4,10 @@ import { backoffMs } from './backoff';
 /** The server's pulse comes every 25 seconds. */
 const SILENCE_MS = 60_000;
 
-/** Says when the thread may have changed. Where no socket gets through, each new attempt does, which is polling. */
+/** Says when the thread may have changed, over a socket that mends itself. */
 export class LiveLink {
+  /** The server has spoken on this socket. A proxy may take one and pass nothing on. */
+  isUp = false;
   private socket: WebSocket | null = null;
   private failures = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -29,6 +31,7 @@ export class LiveLink {
     }
     this.socket.onclose = () => this.drop();
     this.socket.onmessage = ({ data }: MessageEvent<WebchatSignal>) => {
+      this.isUp = true;
       this.failures = 0;
       this.after(SILENCE_MS, () => this.drop());
       if (data === 'changed') this.onChange();
@@ -36,14 +39,12 @@ export class LiveLink {
   }
 
   private drop(): void {
+    this.isUp = false;
     if (this.socket) {
       this.socket.onclose = this.socket.onmessage = null;
       this.socket.close();
     }
-    this.after(backoffMs(this.failures++), () => {
-      this.onChange();
-      this.connect();
-    });
+    this.after(backoffMs(this.failures++), () => this.connect());
   }
 
   private after(ms: number, action: () => void): void {

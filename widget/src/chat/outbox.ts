@@ -1,5 +1,8 @@
-import { isRefusal, type Api } from './api';
+import { isRefusal, ServerError, type Api } from './api';
 import { randomHex, type Memory, type Unsent } from './memory';
+
+const MOST_UPLOAD_FAILURES = 2;
+const UPLOAD_PROBLEM = 'The image could not be uploaded. Try a smaller one';
 
 export type OutboxEntry = Unsent & { image?: Blob };
 
@@ -11,6 +14,7 @@ export class Outbox {
   private images: (OutboxEntry & { image: Blob })[] = [];
   /** Taken by the server. They are shown from here until the thread has them. */
   private accepted: OutboxEntry[] = [];
+  private readonly uploadFailures = new WeakMap<Blob, number>();
 
   constructor(
     private readonly api: Api,
@@ -60,10 +64,21 @@ export class Outbox {
       this.remove(new Set([id]));
       if (isStillShown) this.accepted.push(entry);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
-      this.setRefusal(id, error.message);
+      if (isRefusal(error)) this.setRefusal(id, error.message);
+      else if (image && (await this.isHopeless(image, error))) this.setRefusal(id, UPLOAD_PROBLEM);
+      else throw error;
     }
     return true;
+  }
+
+  /** A proxy's size limit looks like a lost connection, and would hold up every later message for good. */
+  private async isHopeless(image: Blob, error: unknown): Promise<boolean> {
+    if (error instanceof ServerError && error.retryAfterMs > 0) return false;
+    // This throws if the connection really is lost.
+    await this.api.profile();
+    const failures = (this.uploadFailures.get(image) ?? 0) + 1;
+    this.uploadFailures.set(image, failures);
+    return failures >= MOST_UPLOAD_FAILURES;
   }
 
   private get texts(): Unsent[] {

@@ -76,6 +76,11 @@ textarea:focus-visible {
   gap: 8px;
   margin: 10px 0 4px;
 }
+@media (max-width: 520px) {
+  .fields {
+    grid-template-columns: 1fr;
+  }
+}
 .details label {
   display: grid;
   gap: 2px;

@@ -30,7 +30,7 @@
   width: 56px;
   height: 56px;
   margin-bottom: 8px;
-  background: #2563eb1f;
+  background: #2563eb29;
   color: var(--blue);
 }
 .welcome svg {
@@ -85,7 +85,7 @@
 .mine .bubble {
   border-color: transparent;
   border-radius: 18px 18px 6px;
-  background: #315efb;
+  background: var(--fill);
   color: #fff;
 }
 .bubble a {
@@ -121,6 +121,10 @@
   color: var(--error);
   font-size: 13px;
   text-align: right;
+  text-wrap: balance;
+}
+.refusal .link:last-child {
+  margin-right: -12px;
 }
 .jump {
   position: absolute;

@@ -61,6 +61,7 @@ export class Widget {
 
   render(): void {
     const isOpen = this.panel.open;
+    this.chat.isOpen = isOpen;
     this.announceReplies();
     if (isOpen && this.thread.isAtEnd && !document.hidden) this.chat.markSeen();
     if (isOpen) this.thread.render();
