@@ -49,7 +49,7 @@ const RULES: Rule[] = [
   {
     kind: 'credentials',
     wording: /nonexisting field \(display_phone_number\)/,
-    reason: "The account ID is not a phone number ID. It may be the app's or the business account's",
+    reason: 'The account ID is not a phone number ID, or the token lacks whatsapp_business_management',
   },
   { kind: 'credentials', subcodes: [33], reason: 'The account ID is wrong, or the access token is not for it' },
   { kind: 'credentials', codes: [131042], reason: "The WhatsApp account's payment method has a problem" },
