@@ -5,7 +5,7 @@ import { payloadOf } from './userData';
 
 type Outcome = Pick<ReceiptUpdate, 'status' | 'reason'>;
 
-export interface Receipt extends Outcome {
+interface Receipt extends Outcome {
   /** The ids under which the part may be known, the likeliest first. */
   ids: string[];
 }

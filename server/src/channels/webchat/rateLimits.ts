@@ -18,7 +18,7 @@ export const ALLOWANCES = {
 type Allowance = (typeof ALLOWANCES)[keyof typeof ALLOWANCES];
 
 /** Counts a request, and throws once there have been too many. */
-export type Limit = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+type Limit = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 function createLimit(http: FastifyInstance, { windowMs, visitor, address }: Allowance): Limit {
   const shared = { timeWindow: windowMs, cache: REMEMBERED_CALLERS };
