@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { contactFieldsSchema, newContactBody } from './contacts';
 import { internationalPhone, phoneSpellings } from './phone';
+import { matchesSearch } from './search';
 import { tagKey } from './tags';
 
 const { name, email, phone, customFields } = contactFieldsSchema.shape;
@@ -58,6 +59,12 @@ describe('an email address', () => {
   test.each([
     [' Maria@Example.COM\u00a0', 'maria@example.com'],
     ["o'neil+shop@mail.example.co.uk", "o'neil+shop@mail.example.co.uk"],
+    ['ｍａｒｉａ＠example。com', 'maria@example.com'],
+    ['\u202amaria@example.com\u202c\u200b', 'maria@example.com'],
+    ['İnfo@example.com', 'info@example.com'],
+    ['jose\u0301@example.com', 'josé@example.com'],
+    ['mailto:maria@example.com', 'maria@example.com'],
+    ['María Ruiz <Maria@example.com>', 'maria@example.com'],
     ['иван@пример.рф', 'иван@пример.рф'],
   ])('typed as %j is stored as %j', (typed, stored) => {
     expect(email.parse(typed)).toBe(stored);
@@ -84,7 +91,7 @@ test('a blank input clears its field', () => {
 
 test('a name has 1 to 100 characters, outer spaces aside', () => {
   const fits = (typed: string) => name.safeParse(typed).success;
-  expect(['  ', 'م', ` ${'a'.repeat(100)} `, 'a'.repeat(101)].map(fits)).toEqual([false, true, true, false]);
+  expect([' \u200b ', 'م', ` ${'a'.repeat(100)} `, 'a'.repeat(101)].map(fits)).toEqual([false, true, true, false]);
 });
 
 test('custom fields are trimmed, and need a name', () => {
@@ -93,6 +100,18 @@ test('custom fields are trimmed, and need a name', () => {
 });
 
 test('tag names that differ only in case, width or spaces are one tag', () => {
-  expect(new Set(['Hot lead', ' HOT  LEAD ', 'ｈｏｔ\u00a0lead'].map(tagKey)).size).toBe(1);
+  expect(new Set(['Hot lead', ' HOT  LEAD ', '\u200ehot lead\u200b', 'ｈｏｔ\u00a0lead'].map(tagKey)).size).toBe(1);
   expect(tagKey('hot-lead')).not.toBe(tagKey('hot lead'));
+});
+
+test.each([
+  '020 7946 0958',
+  '020/7946-0958',
+  '\u2066+44 20 7946\u2069',
+  '٧٩٤٦ ٠٩٥٨',
+  '७९४६',
+  'JOSE  ruiz',
+  '\u2068José\u2069',
+])('a search for %j finds José Ruiz on +442079460958', (typed) => {
+  expect(matchesSearch(typed, ['José Ruiz', '+442079460958'])).toBe(true);
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoints } from './endpoint';
 import { errorReplySchema } from './errors';
 import {
+  boundedText,
   emailField,
   idField,
   newRecordId,
@@ -9,7 +10,6 @@ import {
   pageQuery,
   requiredText,
   searchField,
-  textField,
   timeField,
 } from './fields';
 import { LIMITS } from './limits';
@@ -50,10 +50,6 @@ function clearable(field: z.ZodType<string, string>): z.ZodType<string | null, s
     .pipe(field.nullable());
 }
 
-function boundedText(label: string, max: number): z.ZodString {
-  return textField.trim().max(max, `${label} can have at most ${max} characters`);
-}
-
 const phoneField = z
   .string()
   .max(100, 'Enter a valid phone number')
@@ -74,7 +70,9 @@ export const contactFieldsSchema = z.object({
   company: clearable(boundedText('Company', CONTACT_LIMITS.company)),
   notes: clearable(boundedText('Notes', CONTACT_LIMITS.notes)),
   customFields: z
-    .record(customFieldName, customFieldValue)
+    .record(customFieldName, customFieldValue, {
+      error: (issue) => (issue.code === 'invalid_key' ? issue.issues[0]?.message : undefined),
+    })
     .refine(
       (fields) => Object.keys(fields).length <= CONTACT_LIMITS.customFields,
       `A contact can have at most ${CONTACT_LIMITS.customFields} custom fields`,

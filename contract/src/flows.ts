@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelTypeSchema } from './channels';
 import { defineEndpoints } from './endpoint';
-import { idField, newRecordId, pageOf, pageQuery, requiredText, textField, timeField } from './fields';
+import { boundedText, idField, newRecordId, pageOf, pageQuery, requiredText, timeField } from './fields';
 import { LIMITS } from './limits';
 
 export const FLOW_LIMITS = {
@@ -37,16 +37,17 @@ export const flowTriggerSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['manual', 'newContact']) }),
   z.object({
     type: z.literal('keyword'),
-    keywords: z.array(requiredText('Keyword', FLOW_LIMITS.keyword)).min(1, 'Add a keyword').max(FLOW_LIMITS.keywords),
+    keywords: z
+      .array(requiredText('Keyword', FLOW_LIMITS.keyword))
+      .min(1, 'Add a keyword')
+      .max(FLOW_LIMITS.keywords, `A flow can have at most ${FLOW_LIMITS.keywords} keywords`),
   }),
 ]);
 export type FlowTrigger = z.infer<typeof flowTriggerSchema>;
 
 export const flowFieldsSchema = z.object({
   name: requiredText('Name', LIMITS.name),
-  description: textField
-    .trim()
-    .max(FLOW_LIMITS.description, `The description can have at most ${FLOW_LIMITS.description} characters`),
+  description: boundedText('The description', FLOW_LIMITS.description),
   active: z.boolean(),
   trigger: flowTriggerSchema,
   stopOnReply: z.boolean(),

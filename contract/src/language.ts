@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from './endpoint';
 import { errorReplySchema } from './errors';
-import { idField, languageField, requiredText, textField } from './fields';
+import { boundedText, idField, languageField, requiredText, textField } from './fields';
 import { LIMITS } from './limits';
 import { directionSchema } from './messages';
 
@@ -51,11 +51,11 @@ export const translateDraftBody = z.object({
 });
 
 export const draftBody = z.object({
-  contactName: textField.max(200),
+  contactName: boundedText('Name', 200),
   messages: z
     .array(z.object({ direction: directionSchema, text: textField }))
-    .min(1)
-    .max(1000)
+    .min(1, 'There is no message to reply to')
+    .max(1000, 'Send at most 1000 messages')
     .describe('Oldest first; the last 20 are used'),
 });
 

@@ -7,6 +7,7 @@ export const LIMITS = {
   draftText: 500,
   draftMessages: 20,
   draftTimeoutMs: 15_000,
+  id: 128,
   name: 100,
   email: 254,
   passwordMin: 8,
@@ -15,4 +16,5 @@ export const LIMITS = {
   searchText: 200,
   pageDefault: 30,
   pageMax: 100,
+  socketsPerWorkspace: 10_000,
 } as const;

@@ -13,12 +13,14 @@ function asciiDigit(digit: string): string {
   return String((code - start) % 10);
 }
 
+export function withAsciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, asciiDigit);
+}
+
 /** Reads a number as people type or paste it. A country is never guessed. */
 export function readPhone(typed: string): PhoneReading {
-  const tidy = typed
-    .normalize('NFKC')
+  const tidy = withAsciiDigits(typed.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, asciiDigit)
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^tel: ?/i, '')
@@ -33,6 +35,11 @@ export function readPhone(typed: string): PhoneReading {
 export function internationalPhone(digits: string): string | null {
   const reading = readPhone(/^\s*(\+|00)/.test(digits) ? digits : `+${digits}`);
   return 'e164' in reading ? reading.e164 : null;
+}
+
+/** An E.164 number grouped for reading: "+44 20 7946 0958". */
+export function spacedPhone(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }
 
 const SPELLING_PAIRS: [RegExp, string][] = [

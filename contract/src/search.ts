@@ -1,3 +1,6 @@
+import { withoutInvisibles } from './fields';
+import { withAsciiDigits } from './phone';
+
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -24,10 +27,11 @@ export function foldForSearch(text: string): string {
 
 /** What to look for in folded text: the query, and its bare digits if it reads as a phone number. */
 export function searchTerms(query: string): string[] {
-  const folded = foldForSearch(query);
+  const folded = foldForSearch(withoutInvisibles(query));
   if (folded === '') return [];
-  const digits = /^[+\d\s().\u2010-\u2015-]+$/.test(folded)
-    ? folded.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '')
+  const number = withAsciiDigits(folded);
+  const digits = /^[+\d\s()./\u2010-\u2015-]+$/.test(number)
+    ? number.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '')
     : '';
   return digits.length >= 3 && digits !== folded ? [folded, digits] : [folded];
 }

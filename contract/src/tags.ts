@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from './endpoint';
-import { pageOf, pageQuery, requiredText } from './fields';
+import { pageOf, pageQuery, requiredText, withoutInvisibles } from './fields';
 import { LIMITS } from './limits';
 
 export const TAG_COLORS = ['#2563eb', '#f59e0b', '#10b981', '#ef4444', '#8b5cf6', '#ec4899', '#64748b'] as const;
@@ -13,7 +13,7 @@ export type CountedTag = z.infer<typeof countedTagSchema>;
 
 /** Two names with one key are the same tag. */
 export function tagKey(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return withoutInvisibles(name).normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
 export const tagBody = z.object({

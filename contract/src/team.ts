@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from './endpoint';
-import { emailField, idField, languageField, pageOf, pageQuery, requiredText, textField, timeField } from './fields';
+import { boundedText, emailField, idField, languageField, pageOf, pageQuery, requiredText, timeField } from './fields';
 import { LIMITS } from './limits';
 
 export const roleSchema = z.enum(['agent', 'admin']);
@@ -39,11 +39,11 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 const displayName = requiredText('Name', LIMITS.name);
 const workspaceName = requiredText('Workspace name', LIMITS.name);
 const code = requiredText('Code', 500);
-const givenPassword = z.string('Password is required').min(1, 'Password is required').max(LIMITS.passwordMax);
-const newPassword = z
+const password = z
   .string('Password is required')
-  .min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters`)
   .max(LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters`);
+const givenPassword = password.min(1, 'Password is required');
+const newPassword = password.min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters`);
 const newAccount = { code, displayName, password: newPassword, translateLang: languageField.optional() };
 
 export const loginBody = z.object({
@@ -70,7 +70,7 @@ export const workspaceBody = z
   .object({
     name: workspaceName,
     agentsSeeAll: z.boolean(),
-    businessDescription: textField.trim().max(600, 'The description can have at most 600 characters'),
+    businessDescription: boundedText('The description', 600),
     flowsSuspended: z.boolean(),
   })
   .partial();
@@ -85,7 +85,10 @@ export const teamEndpoints = defineEndpoints({
     path: '/health',
     access: 'public',
     summary: 'Answer once the server is ready',
-    reply: z.object({ product: z.literal('live-chat-crm') }),
+    reply: z.object({
+      product: z.literal('live-chat-crm'),
+      awaitsSetup: z.literal(true).optional().describe('Present until the first workspace is created'),
+    }),
   },
   setup: {
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, textField } from './fields';
+import { boundedText, emailField, idField } from './fields';
 import { LIMITS } from './limits';
 
 // The API between the webchat widget and the server, under /webchat/:channelId. The widget imports only its types.
@@ -31,18 +31,17 @@ export const visitorMessageId = z.string().regex(/^[\w-]{1,64}$/, 'An id is 1 to
 
 export const visitorTextBody = z.object({
   id: visitorMessageId,
-  text: textField
-    .trim()
-    .min(1, 'Write a message')
-    .max(LIMITS.messageText, `A message can have at most ${LIMITS.messageText} characters`),
+  text: boundedText('A message', LIMITS.messageText).min(1, 'Write a message'),
 });
 export type VisitorText = z.input<typeof visitorTextBody>;
 
 export const visitorDetailsBody = z.object({
-  name: textField.trim().max(LIMITS.name, `A name can have at most ${LIMITS.name} characters`).optional(),
+  name: boundedText('A name', LIMITS.name).optional(),
   email: emailField.optional(),
 });
 export type VisitorDetails = z.input<typeof visitorDetailsBody>;
 
-export const visitorReceiptsBody = z.object({ ids: z.array(textField.max(128)).min(1).max(LIMITS.pageMax) });
+export const visitorReceiptsBody = z.object({
+  ids: z.array(idField).min(1).max(LIMITS.pageMax, `Confirm at most ${LIMITS.pageMax} messages at once`),
+});
 export type VisitorReceipts = z.input<typeof visitorReceiptsBody>;

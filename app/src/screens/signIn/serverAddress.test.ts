@@ -7,6 +7,8 @@ test.each([
   ['  CRM.Example.com/ ', 'https://crm.example.com'],
   ['ｃｒｍ．example．com', 'https://crm.example.com'],
   ['https://crm.example.com:443/app/inbox', 'https://crm.example.com'],
+  ['\u200ecrm。example。com\u200b', 'https://crm.example.com'],
+  ['उदाहरण.भारत', 'https://उदाहरण.भारत'],
   ['crm.example.com:8443', 'https://crm.example.com:8443'],
 ])('%j means %s', (typed, origin) => {
   expect(serverAddressField.parse(typed)).toBe(origin);

@@ -1,14 +1,16 @@
+import { withoutInvisibles } from '@live-chat-crm/contract';
 import { z } from 'zod';
 
 const LINK_SCREENS = { setup: 'Setup', invite: 'Invite', reset: 'ResetPassword' } as const;
 const ADDRESS =
-  /^(?:(https?):\/\/)?([\p{L}\p{N}](?:[\p{L}\p{N}.-]*[\p{L}\p{N}])?|\[[\da-f:]+\])\.?(?::(\d{1,5}))?(?:[/?#]\S*)?$/iu;
+  /^(?:(https?):\/\/)?([\p{L}\p{N}](?:[\p{L}\p{M}\p{N}.-]*[\p{L}\p{M}\p{N}])?|\[[\da-f:]+\])\.?(?::(\d{1,5}))?(?:[/?#]\S*)?$/iu;
 const ONE_TIME_LINK = /\/app\/(setup|invite|reset)\?code=([\w-]+)/;
 const DEFAULT_PORTS: Record<string, string> = { https: '443', http: '80' };
 
 /** The origin of a host name or of any link to the server. With no scheme it is https. */
 function originOf(typed: string): string | undefined {
-  const [, scheme = 'https', host, port] = ADDRESS.exec(typed.normalize('NFKC').trim().toLowerCase()) ?? [];
+  const tidy = withoutInvisibles(typed.normalize('NFKC')).replaceAll('。', '.').trim().toLowerCase();
+  const [, scheme = 'https', host, port] = ADDRESS.exec(tidy) ?? [];
   if (!host || Number(port) > 65_535) return undefined;
   return `${scheme}://${host}${port && port !== DEFAULT_PORTS[scheme] ? `:${port}` : ''}`;
 }
