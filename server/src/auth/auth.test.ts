@@ -32,7 +32,7 @@ test('the set-up link works once, even for two people at the same moment', async
 test('signing in tells apart a member, a wrong password and a former member', async () => {
   const server = await startTestServer();
   const bo = await server.addMember('Bo');
-  expect((await login(server, '  Bo@Example.COM ')).body.user.id).toBe(bo.user.id);
+  expect((await login(server, '  Ｂo＠Example.COM\u200b ')).body.user.id).toBe(bo.user.id);
 
   const wrong = await login(server, 'bo@example.com', 'wrong');
   expect(wrong.status).toBe(401);
@@ -58,6 +58,9 @@ test('wrong guesses stop their own address for 15 minutes, and no other', async 
   expect(burst.sort()).toEqual([...Array(10).fill(401), 429, 429]);
   expect(await loginFrom('192.0.2.1', PASSWORD)).toBe(429);
   expect(await loginFrom('192.0.2.2', PASSWORD)).toBe(200);
+  await Promise.all(Array.from({ length: 10 }, (_, index) => loginFrom(`2001:db8:0:1::${index}`, 'wrong')));
+  expect(await loginFrom('2001:db8:0:1::ffff', PASSWORD), 'another address of the same IPv6 network').toBe(429);
+  expect(await loginFrom('2001:db8:0:2::1', PASSWORD)).toBe(200);
   server.clock.advance(15 * MINUTE);
   expect(await loginFrom('192.0.2.1', PASSWORD)).toBe(200);
 });
@@ -109,4 +112,26 @@ test('a token ends after 90 days without use', async () => {
   expect(await statusOf(server.admin)).toBe(200);
   server.clock.advance(31 * DAY);
   expect([await statusOf(server.admin), await statusOf(idle)]).toEqual([200, 401]);
+});
+
+test('a sign-in that is under way when the password changes gets no lasting token', async () => {
+  const server = await startTestServer();
+  const signInUntilRefused = async (token = 'none'): Promise<string> => {
+    const { status, body } = await login(server, 'admin@example.com');
+    return status === 200 ? signInUntilRefused(body.token) : token;
+  };
+  const [tokens] = await Promise.all([
+    Promise.all([1, 2, 3].map(() => signInUntilRefused())),
+    server.admin.call(endpoints.changePassword, { body: { currentPassword: PASSWORD, password: NEW_PASSWORD } }),
+  ]);
+  for (const token of tokens) expect(await statusOf(new ApiClient(server, token))).toBe(401);
+});
+
+test('an email that the first release stored in another spelling still signs in', async () => {
+  const server = await startTestServer();
+  const email = 'jose\u0301@example.com';
+  await server.services.database.write(server.admin.user.workspaceId, ({ db }) =>
+    db.updateTable('users').set({ email }).execute(),
+  );
+  expect((await login(server, email)).status).toBe(200);
 });

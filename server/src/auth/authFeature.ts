@@ -1,4 +1,4 @@
-import { endpoints, type SignedIn } from '@live-chat-crm/contract';
+import { endpoints, tidyEmail, type SignedIn } from '@live-chat-crm/contract';
 import type { FastifyRequest } from 'fastify';
 import { newId } from '../db/ids';
 import type { OneTimeCodeRow, UserRow } from '../db/tables';
@@ -6,12 +6,16 @@ import type { Tx } from '../db/tx';
 import { ApiError, invalid } from '../http/apiError';
 import type { Router } from '../http/router';
 import type { Feature, Services } from '../services';
-import { addMember, findMemberByEmail, requireMember, toOwnUser } from '../team/members';
+import { addMember, findAccount, findMember, findMemberByEmail, requireMember, toOwnUser } from '../team/members';
 import { createWorkspace } from '../team/workspaces';
 import { GuessThrottle } from './guessThrottle';
 import { deadLink, findCode, revokeLinksFor, spendCode, type LinkPage } from './oneTimeCodes';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions, startSession } from './sessions';
+
+function wrongPassword(): ApiError {
+  return new ApiError('unauthorized', 'Wrong email or password');
+}
 
 async function signIn(services: Services, tx: Tx, user: UserRow): Promise<SignedIn> {
   return { token: await startSession(tx, user.id), user: await toOwnUser(tx.db, services.media, user) };
@@ -27,20 +31,18 @@ function passwordRoutes(router: Router, services: Services, throttle: GuessThrot
   const { database } = services;
 
   router.handle(endpoints.login, async ({ body, request }) => {
-    const user = await throttle.attempt(request.ip, body.email, async () => {
-      const found =
-        (await findMemberByEmail(database.read, body.email)) ??
-        (await database.read
-          .selectFrom('users')
-          .selectAll()
-          .where('email', '=', body.email)
-          .orderBy('id', 'desc')
-          .executeTakeFirst());
+    const user = await throttle.attempt(request.ip, tidyEmail(body.email), async () => {
+      const found = await findAccount(database.read, body.email);
       return (await passwordMatches(body.password, found?.passwordHash)) ? found : undefined;
     });
-    if (!user) throw new ApiError('unauthorized', 'Wrong email or password');
-    if (user.removedAt !== null) throw new ApiError('no_membership', 'Ask your admin for an invite');
-    return database.write(user.workspaceId, (tx) => signIn(services, tx, user));
+    if (!user) throw wrongPassword();
+    return database.write(user.workspaceId, async (tx) => {
+      const member = await findMember(tx.db, user.workspaceId, user.id);
+      if (!member) throw new ApiError('no_membership', 'Ask your admin for an invite');
+      // A change of password while this one was being checked must end this sign-in too.
+      if (member.passwordHash !== user.passwordHash) throw wrongPassword();
+      return signIn(services, tx, member);
+    });
   });
 
   router.handle(endpoints.logout, ({ caller }) =>
@@ -106,8 +108,12 @@ export function authFeature(services: Services): Feature {
   return {
     routes(router) {
       router.handle(endpoints.health, async () => {
-        await services.database.read.selectFrom('migrations').select('number').limit(1).execute();
-        return { product: 'live-chat-crm' as const };
+        const workspace = await services.database.read
+          .selectFrom('workspaces')
+          .select('id')
+          .limit(1)
+          .executeTakeFirst();
+        return { product: 'live-chat-crm', awaitsSetup: workspace ? undefined : true } as const;
       });
       passwordRoutes(router, services, throttle);
       linkRoutes(router, services, throttle);

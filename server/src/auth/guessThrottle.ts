@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { LRUCache } from 'lru-cache';
 import { MINUTE, type Clock } from '../clock';
 import { ApiError } from '../http/apiError';
@@ -23,9 +24,11 @@ export class GuessThrottle {
     account: string,
     check: () => Promise<Found | undefined>,
   ): Promise<Found | undefined> {
+    // One IPv6 connection has a whole /64 of addresses to choose from.
+    const network = normalizeIP(address);
     const tallies = [
-      this.tally(`${address} ${account}`, GUESSES_PER_ACCOUNT),
-      this.tally(address, GUESSES_PER_ADDRESS),
+      this.tally(`${network} ${account}`, GUESSES_PER_ACCOUNT),
+      this.tally(network, GUESSES_PER_ADDRESS),
     ];
     for (const tally of tallies) tally.guesses += 1;
     const found = await check();

@@ -1,9 +1,11 @@
-import type { User } from '@live-chat-crm/contract';
+import { tidyEmail, type User } from '@live-chat-crm/contract';
 import { newId } from '../db/ids';
 import type { Db, UserRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, notFound } from '../http/apiError';
 import type { MediaStore } from '../media/mediaStore';
+
+const MOST_MEMBERS = 2000;
 
 type NewMember = Pick<UserRow, 'email' | 'displayName' | 'role' | 'passwordHash'> & { translateLang?: string };
 
@@ -34,13 +36,20 @@ export async function toOwnUser(db: Db, media: MediaStore, row: UserRow): Promis
   return { ...toUser(media, row), pushTokens: devices.flatMap(({ pushToken }) => pushToken ?? []) };
 }
 
-export function findMemberByEmail(db: Db, email: string): Promise<UserRow | undefined> {
-  return db
+/** The member with this email, or else the last who had it. Release 0.1.0 stored emails with only their case changed. */
+export async function findAccount(db: Db, typedEmail: string): Promise<UserRow | undefined> {
+  const accounts = await db
     .selectFrom('users')
     .selectAll()
-    .where('email', '=', email)
-    .where('removedAt', 'is', null)
-    .executeTakeFirst();
+    .where('email', 'in', [tidyEmail(typedEmail), typedEmail.toLowerCase()])
+    .orderBy('id', 'desc')
+    .execute();
+  return accounts.find(({ removedAt }) => removedAt === null) ?? accounts[0];
+}
+
+export async function findMemberByEmail(db: Db, typedEmail: string): Promise<UserRow | undefined> {
+  const account = await findAccount(db, typedEmail);
+  return account?.removedAt === null ? account : undefined;
 }
 
 export function findMember(db: Db, workspaceId: string, id: string): Promise<UserRow | undefined> {
@@ -64,10 +73,22 @@ export function emailTaken(): ApiError {
   return new ApiError('conflict', message, { fields: { email: message } });
 }
 
+export async function requireFreeSeat({ db, workspaceId }: Tx): Promise<void> {
+  const members = await db
+    .selectFrom('users')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('removedAt', 'is', null)
+    .execute();
+  if (members.length >= MOST_MEMBERS)
+    throw new ApiError('conflict', `A workspace can have at most ${MOST_MEMBERS} members`);
+}
+
 export async function addMember(
   tx: Tx,
   { email, displayName, role, passwordHash, translateLang = 'en' }: NewMember,
 ): Promise<UserRow> {
+  await requireFreeSeat(tx);
   const member = await tx.db
     .insertInto('users')
     .values({

@@ -72,3 +72,19 @@ test('a workspace keeps an admin, even when two step down at once', async () => 
   const replies = await Promise.all([setRole(admin, admin, 'agent'), setRole(cy, cy, 'agent')]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
+
+test('an invite that an admin makes while being removed admits nobody', async () => {
+  const server = await startTestServer();
+  const cy = await server.addMember('Cy', 'admin');
+  const body = { email: 'back-door@example.com', role: 'admin' } as const;
+  const inviteUntilRefused = async (code = 'none'): Promise<string> => {
+    const reply = await cy.attempt(endpoints.createInvite, { body });
+    return reply.status === 200 ? inviteUntilRefused(reply.body.code) : code;
+  };
+
+  const [codes] = await Promise.all([
+    Promise.all([1, 2, 3, 4].map(() => inviteUntilRefused())),
+    remove(server.admin, cy),
+  ]);
+  for (const code of codes) expect((await accept(server, { code })).status).toBe(403);
+});

@@ -5,10 +5,20 @@ import { pageById } from '../db/paging';
 import { flag, type Flag, type UserRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { followSuspension } from '../flows/suspension';
+import { ApiError } from '../http/apiError';
 import type { Router } from '../http/router';
 import { storeAvatar } from '../media/images';
 import type { Feature, Services } from '../services';
-import { changeMember, emailTaken, findMemberByEmail, requireMember, toOwnUser, toUser } from './members';
+import {
+  changeMember,
+  emailTaken,
+  findMember,
+  findMemberByEmail,
+  requireFreeSeat,
+  requireMember,
+  toOwnUser,
+  toUser,
+} from './members';
 import { changeRole, removeMember } from './membership';
 import { teamFrames } from './teamFrames';
 import { readWorkspace, toWorkspace } from './workspaces';
@@ -17,13 +27,21 @@ function optionalFlag(value: boolean | undefined): Flag | undefined {
   return value === undefined ? undefined : flag(value);
 }
 
-function withMember<Result>(
+function asMember<Result>(
   { database }: Services,
-  caller: Caller,
-  id: string,
-  work: (tx: Tx, member: UserRow) => Promise<Result>,
+  { id, workspaceId }: Caller,
+  work: (tx: Tx, me: UserRow) => Promise<Result>,
 ): Promise<Result> {
-  return database.write(caller.workspaceId, async (tx) => work(tx, await requireMember(tx.db, tx.workspaceId, id)));
+  return database.write(workspaceId, async (tx) => work(tx, await requireMember(tx.db, workspaceId, id)));
+}
+
+/** Asks again inside the write, so that a request under way cannot give a removed admin a way back in. */
+function asAdmin<Result>({ database }: Services, caller: Caller, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  return database.write(caller.workspaceId, async (tx) => {
+    if ((await findMember(tx.db, tx.workspaceId, caller.id))?.role !== 'admin')
+      throw new ApiError('forbidden', 'You are no longer an admin');
+    return work(tx);
+  });
 }
 
 function profileRoutes(router: Router, services: Services): void {
@@ -35,7 +53,7 @@ function profileRoutes(router: Router, services: Services): void {
 
   router.handle(endpoints.updateMe, async ({ caller, body: { avatarId, pushEnabled, ...fields } }) => {
     const avatarHash = avatarId && (await storeAvatar(services, caller, avatarId));
-    return withMember(services, caller, caller.id, async (tx, me) => {
+    return asMember(services, caller, async (tx, me) => {
       const changed = await changeMember(tx, me, { ...fields, avatarHash, pushEnabled: optionalFlag(pushEnabled) });
       if (me.avatarHash) await media.eraseIfUnused(tx, me.avatarHash);
       return toOwnUser(tx.db, media, changed);
@@ -43,7 +61,7 @@ function profileRoutes(router: Router, services: Services): void {
   });
 
   router.handle(endpoints.registerPushToken, ({ caller, body }) =>
-    withMember(services, caller, caller.id, async (tx, me) => {
+    asMember(services, caller, async (tx, me) => {
       await tx.db
         .updateTable('sessions')
         .set({ pushToken: body.token })
@@ -83,6 +101,7 @@ function workspaceRoutes(router: Router, { database }: Services): void {
 
 function memberRoutes(router: Router, services: Services): void {
   const { database, media, publicUrl } = services;
+  const teammate = (tx: Tx, id: string): Promise<UserRow> => requireMember(tx.db, tx.workspaceId, id);
 
   router.handle(endpoints.listUsers, ({ caller, query }) => {
     const members = database.read
@@ -94,26 +113,28 @@ function memberRoutes(router: Router, services: Services): void {
   });
 
   router.handle(endpoints.createInvite, ({ caller, body }) =>
-    database.write(caller.workspaceId, async (tx) => {
+    asAdmin(services, caller, async (tx) => {
       if (await findMemberByEmail(tx.db, body.email)) throw emailTaken();
+      await requireFreeSeat(tx);
       return issueLink(tx, publicUrl(), { purpose: 'invite', ...body, issuedBy: caller.id });
     }),
   );
 
   router.handle(endpoints.createResetLink, ({ caller, params }) =>
-    withMember(services, caller, params.id, (tx, { email }) =>
-      issueLink(tx, publicUrl(), { purpose: 'reset', email, issuedBy: caller.id }),
-    ),
+    asAdmin(services, caller, async (tx) => {
+      const { email } = await teammate(tx, params.id);
+      return issueLink(tx, publicUrl(), { purpose: 'reset', email, issuedBy: caller.id });
+    }),
   );
 
   router.handle(endpoints.changeRole, ({ caller, params, body }) =>
-    withMember(services, caller, params.id, async (tx, member) =>
-      toUser(media, await changeRole(tx, member, body.role)),
+    asAdmin(services, caller, async (tx) =>
+      toUser(media, await changeRole(tx, await teammate(tx, params.id), body.role)),
     ),
   );
 
   router.handle(endpoints.removeUser, ({ caller, params }) =>
-    withMember(services, caller, params.id, (tx, member) => removeMember(tx, member, caller)),
+    asAdmin(services, caller, async (tx) => removeMember(tx, await teammate(tx, params.id), caller)),
   );
 }
 
