@@ -11,6 +11,7 @@ import { readLogBounds, type LogBounds } from './eventLog';
 import type { FrameSource } from './frameSource';
 import { Hub } from './hub';
 import { Presence } from './presence';
+import { createSocketQuota } from './socketQuota';
 import { Subscriber } from './subscriber';
 
 const socketQuery = z.object({ after: z.coerce.number().int().min(0).optional() });
@@ -34,6 +35,7 @@ export function realtimeFeature(services: Services, sources: FrameSource[]): Fea
   const hub = new Hub(services, sources);
   const presence = new Presence(database);
   const handshakes = new WeakMap<FastifyRequest, Handshake>();
+  const admit = createSocketQuota();
   let pulse: NodeJS.Timeout | undefined;
 
   async function view(subscriber: Subscriber, conversationId: string | null): Promise<void> {
@@ -61,6 +63,7 @@ export function realtimeFeature(services: Services, sources: FrameSource[]): Fea
     // Frames are answered in order and after the replay, so the first heartbeat marks its end.
     let turn = hub.join(subscriber, handshake.bounds).catch(drop);
     socket.on('message', (data) => {
+      if (!subscriber.admitFrame()) return;
       const frame = readFrame(String(data));
       turn = turn.then(() => answer(subscriber, frame)).catch(drop);
     });
@@ -73,6 +76,7 @@ export function realtimeFeature(services: Services, sources: FrameSource[]): Fea
   async function preValidation(request: FastifyRequest): Promise<void> {
     const caller = await authenticate(database, socketToken(request));
     const { after } = parseInput(socketQuery, request.query);
+    admit(caller.workspaceId, request.raw.socket);
     const bounds = await readLogBounds(database.read, caller.workspaceId);
     handshakes.set(request, { caller, bounds, after: after ?? bounds.lastSeq });
   }

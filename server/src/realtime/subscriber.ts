@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
-import { SIGNED_OUT_CLOSE_CODE, type ServerFrame } from '@live-chat-crm/contract';
+import { HEARTBEAT_MS, SIGNED_OUT_CLOSE_CODE, type ServerFrame } from '@live-chat-crm/contract';
 import type { Caller } from '../auth/sessions';
+import { SECOND } from '../clock';
 import type { Delivery } from './frameSource';
 
 /** A socket with this much unread is dropped; its client resumes by sequence number. */
 const BACKLOG_BYTES = 4 * 1024 * 1024;
+/** A replay waits here for its client, since the same replay would follow a drop. */
+const REPLAY_BYTES = BACKLOG_BYTES / 4;
+const FRAMES_PER_HEARTBEAT = 1000;
+const POLICY_VIOLATION = 1008;
 
 export interface LoadedEvent {
   seq: number;
@@ -28,6 +33,7 @@ export class Subscriber {
   /** The conversation on its screen. */
   viewing: string | null = null;
   private answeredPing = true;
+  private framesHeard = 0;
 
   constructor(
     private readonly socket: WebSocket,
@@ -50,9 +56,10 @@ export class Subscriber {
     if (this.isOpen) this.socket.send(encode(frame), { binary: false });
   }
 
-  sendEvents(events: LoadedEvent[]): void {
+  sendEvents(events: LoadedEvent[], stopAtBytes = Infinity): void {
     this.stream.cork();
     for (const { seq, delivery } of events) {
+      if (this.socket.bufferedAmount > stopAtBytes) break;
       if (seq <= this.upTo) continue;
       for (const frame of delivery(this.viewer)) this.send(frame);
       this.upTo = seq;
@@ -60,9 +67,17 @@ export class Subscriber {
     this.stream.uncork();
   }
 
-  /** Resolves once all that was sent has left, so that a replay goes at the client's pace. */
-  flushed(): Promise<void> {
+  /** Sends some or all of the events, and resolves once they have left, so that a replay goes at the client's pace. */
+  replay(events: LoadedEvent[]): Promise<void> {
+    this.sendEvents(events, REPLAY_BYTES);
     return new Promise((resolve) => this.socket.ping(undefined, undefined, () => resolve()));
+  }
+
+  /** Counts a frame from the client, and says whether to answer it. */
+  admitFrame(): boolean {
+    if (++this.framesHeard > FRAMES_PER_HEARTBEAT)
+      this.socket.close(POLICY_VIOLATION, `At most ${FRAMES_PER_HEARTBEAT} frames in ${HEARTBEAT_MS / SECOND} seconds`);
+    return this.isOpen;
   }
 
   sendHeartbeat(): void {
@@ -73,6 +88,7 @@ export class Subscriber {
   checkPulse(): void {
     if (!this.answeredPing) return this.socket.terminate();
     this.answeredPing = false;
+    this.framesHeard = 0;
     this.socket.ping();
   }
 

@@ -40,8 +40,7 @@ export class WorkspaceFeed {
     while (subscriber.isOpen && subscriber.upTo < Math.max(this.cursor, lastSeq)) {
       const events = await readEvents(this.services.database.read, this.workspaceId, subscriber.upTo, EVENTS_PER_PAGE);
       if (events[0]?.seq !== subscriber.upTo + 1) throw new Error('The event log was pruned during a replay');
-      subscriber.sendEvents(await this.load(events, [subscriber]));
-      await subscriber.flushed();
+      await subscriber.replay(await this.load(events, [subscriber]));
     }
     if (subscriber.isOpen) this.live.add(subscriber);
     subscriber.sendHeartbeat();
