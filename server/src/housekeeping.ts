@@ -11,14 +11,15 @@ export function housekeepingFeature(services: Services): Feature {
   let dueAt = clock.now() + MINUTE;
 
   const worker = new Worker('housekeeping', services, async () => {
-    if (clock.now() < dueAt) return dueAt;
+    const now = clock.now();
+    if (now < dueAt) return dueAt;
     await pruneSessions(database);
     await pruneOneTimeCodes(database);
     for (const { id } of await database.read.selectFrom('workspaces').select('id').execute()) {
       await pruneEvents(database, id);
       await media.pruneUploads(id);
     }
-    return (dueAt = clock.now() + HOUR);
+    return (dueAt = now + HOUR);
   });
   return { start: worker.wake, stop: () => worker.stop() };
 }
