@@ -34,15 +34,19 @@ export interface Config {
 }
 
 const text = z.string().optional();
+/** A shell expands `~`, but a quoted value or an environment file leaves it as it is. */
+const filePath = z.string().overwrite((given) => given.replace(/^~(?=$|\/)/, homedir));
 const webAddress = z
   .url({ protocol: /^https?$/, error: 'must start with http:// or https://' })
   .transform((url) => url.replace(/\/+$/, ''));
 const commaList = z.string().transform((list) =>
   list
     .toLowerCase()
-    .split(/[\s,]+/)
+    .split(/[\s,;]+/)
     .filter(Boolean),
 );
+const isBareHost = (host: string): boolean => ipaddr.IPv6.isValid(host) || !/[:/*]/.test(host);
+const unbracketed = (host: string): string => host.replace(/^\[(.*)\]$/, '$1');
 const isAddressOrRange = (entry: string): boolean =>
   ipaddr.isValidCIDR(entry) || (/[.:]/.test(entry) && ipaddr.isValid(entry));
 
@@ -54,21 +58,26 @@ function oneOf<const Choice extends string>(...choices: [Choice, ...Choice[]]): 
     .prefault(choices[0]);
 }
 
+const SECRETS = ['SECRET_KEY', 'SETUP_CODE', 'LLM_API_KEY'];
 const PORT_RULE = 'must be a number from 0 to 65535';
 const PROXY_RULE = "must be true, false or the proxies' IP addresses";
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .string()
+    .overwrite(unbracketed)
+    .refine(isBareHost, 'must be a name or IP address alone, with the port in PORT')
+    .default('127.0.0.1'),
   PUBLIC_URL: webAddress
     .refine((url) => URL.parse(url)?.pathname === '/', 'must have no path, as in https://crm.example.com')
     .optional(),
-  TLS_CERT: text,
-  TLS_KEY: text,
+  TLS_CERT: filePath.optional(),
+  TLS_KEY: filePath.optional(),
   TRUST_PROXY: z
     .union([z.stringbool(), commaList.refine((list) => list.every(isAddressOrRange), PROXY_RULE)], PROXY_RULE)
     .default(false),
-  DATA_DIR: z.string().default('data'),
+  DATA_DIR: filePath.default('data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -76,22 +85,34 @@ const environmentSchema = z.object({
   SECRET_KEY: z.string().min(32, 'must have 32 or more characters').optional(),
   SETUP_CODE: text,
   XDG_CACHE_HOME: z.string().default(path.join(homedir(), '.cache')),
-  MODELS_DIR: text,
+  MODELS_DIR: filePath.optional(),
   MODEL_DOWNLOADS: z.stringbool('must be on or off').default(true),
   HF_ENDPOINT: webAddress.default('https://huggingface.co'),
   LLM_URL: webAddress.optional(),
   LLM_MODEL: text,
   LLM_API_KEY: text,
   TRANSLATOR: oneOf('builtin', 'llm'),
-  PRIVATE_HOSTS: commaList.default([]),
+  PRIVATE_HOSTS: commaList
+    .refine(
+      (list) => list.map(unbracketed).every(isBareHost),
+      'must list names or IP addresses alone, with no http://, port, range or wildcard',
+    )
+    .default([]),
   META_API_URL: webAddress.default('https://graph.facebook.com'),
   INSTAGRAM_API_URL: webAddress.default('https://graph.instagram.com'),
   TELEGRAM_API_URL: webAddress.default('https://api.telegram.org'),
   LOG_LEVEL: oneOf('info', 'debug', 'warn', 'error', 'silent'),
 });
 
+/** Some readers of environment files, Docker's among them, keep the quotes around a value. */
+function requireUnquoted(name: string, value = ''): void {
+  if (name in environmentSchema.shape && !SECRETS.includes(name) && /^(["']).*\1$/.test(value))
+    throw new OperatorError(`${name} has quotes as part of its value: remove them`);
+}
+
 export function readConfig(environment: Record<string, string | undefined>): Config {
-  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined] as const);
+  for (const [name, value] of given) requireUnquoted(name, value);
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (!env) throw new OperatorError(error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`).join('; '));
   if (Boolean(env.TLS_CERT) !== Boolean(env.TLS_KEY))

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import type { OneTimeLink } from '@live-chat-crm/contract';
 import type { Command } from 'commander';
 import { issueLink } from '../auth/oneTimeCodes';
@@ -12,6 +14,10 @@ import { findMemberByEmail } from '../team/members';
 
 async function printLink(issue: (database: Database, publicUrl: string) => Promise<OneTimeLink>): Promise<void> {
   const config = readConfig(process.env);
+  // Opening would create a database, and a link from that one would be dead on the real server.
+  const { SQLITE_FILE } = await import('../db/sqlite');
+  if (!config.databaseUrl && !existsSync(path.join(config.dataDir, SQLITE_FILE)))
+    throw new OperatorError(`There is no database in ${config.dataDir}: set the server's DATA_DIR and DATABASE_URL`);
   const database = await openDatabase(config, { clock: systemClock, log: createLog('silent') }, 'command');
   const { url, expiresAt } = await issue(database, publicUrlOf(config, config.port)).finally(() => database.close());
   console.log(`${url}\nIt works once, until ${expiresAt}.`);
@@ -33,7 +39,7 @@ export function addLinkCommands(program: Command): void {
     .description("print a link that sets a member's password")
     .action((typed: string) =>
       printLink(async (database, publicUrl) => {
-        const member = await findMemberByEmail(database.read, typed.trim().toLowerCase());
+        const member = await findMemberByEmail(database.read, typed.trim());
         if (!member) throw new OperatorError(`No member has the email ${typed}`);
         return database.write(member.workspaceId, (tx) =>
           issueLink(tx, publicUrl, { purpose: 'reset', email: member.email }),

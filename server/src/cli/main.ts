@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { version } from '../../../package.json';
 import { OperatorError } from '../config';
 import { addDemoCommand } from './demo';
 import { addLinkCommands } from './links';
@@ -7,9 +8,18 @@ import { addModelsCommands } from './models';
 import { addServeCommand } from './serve';
 import { addStorageCommands } from './storage';
 
-const program = new Command('live-chat-crm').description(
-  'A sales inbox for six channels. Settings come from the environment: see docs/configuration.md.',
-);
+/** The system's refusals, such as a folder that may not be written, name their cause and are no fault of the code. */
+function explain(error: unknown): string | undefined {
+  if (error instanceof OperatorError || (error instanceof Error && 'syscall' in error)) return error.message;
+  if (error instanceof Error && error.name === 'SqliteError')
+    return `Cannot use the database in DATA_DIR: ${error.message}`;
+  return undefined;
+}
+
+const program = new Command('live-chat-crm')
+  .description('A sales inbox for six channels. Settings come from the environment: see docs/configuration.md.')
+  .version(version)
+  .showHelpAfterError();
 addServeCommand(program);
 addDemoCommand(program);
 addStorageCommands(program);
@@ -19,7 +29,8 @@ addModelsCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
+  const explanation = explain(error);
+  if (!explanation) throw error;
+  console.error(explanation);
   process.exit(1);
 }

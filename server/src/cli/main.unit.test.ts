@@ -27,6 +27,7 @@ test('--help names every command', async () => {
 
 test.each([
   [{ PORT: 'eighty' }, 'PORT must be a number'],
+  [{ DATA_DIR: import.meta.filename }, 'EEXIST: file already exists, mkdir'],
   [{ HOST: '0.0.0.0' }, 'HOST=0.0.0.0 would serve plain HTTP to the network: set TLS_CERT'],
   [{ TLS_CERT: 'missing.pem', TLS_KEY: 'missing.key' }, 'TLS_CERT and TLS_KEY must name a PEM certificate'],
 ])('serve with %o gets one clear line', async (settings, reason) => {
@@ -84,6 +85,10 @@ test('setup-link and reset-link print links that work on the running server', as
 
   expect((await nobody.call(endpoints.login, { body: { email: 'bo@example.com', password } })).user.id).toBe(user.id);
   expect(await cli.run(['reset-link', 'cy@example.com'])).toMatchObject(refusal('No member has the email'));
+});
+
+test('a link is refused where there is no database, since it would be dead', async () => {
+  expect(await commandLine().run(['setup-link'])).toMatchObject(refusal('There is no database in'));
 });
 
 test('backup runs beside the server, and restore brings the workspace up in another DATA_DIR', async () => {
