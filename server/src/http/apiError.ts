@@ -1,5 +1,6 @@
 import type { ErrorCode, ErrorReply } from '@live-chat-crm/contract';
 import type { z } from 'zod';
+import { isOutage } from '../db/outage';
 
 const STATUS: Record<ErrorCode, number> = {
   invalid: 400,
@@ -20,6 +21,8 @@ const STATUS: Record<ErrorCode, number> = {
   unavailable: 503,
 };
 
+const OUTAGE_HEADERS = { 'retry-after': '2' };
+
 interface ErrorDetails {
   fields?: Record<string, string>;
   /** Goes into the reply beside `error`. */
@@ -39,9 +42,20 @@ export class ApiError extends Error {
     this.status = STATUS[code];
   }
 
+  get headers(): Record<string, string> {
+    return this.code === 'unavailable' ? OUTAGE_HEADERS : {};
+  }
+
   toReply(): ErrorReply {
     return { ...this.details.beside, error: { code: this.code, message: this.message, fields: this.details.fields } };
   }
+}
+
+/** For an error that no rule threw. Clients wait out an outage, and give up on a fault. */
+export function unforeseen(error: unknown): ApiError {
+  return isOutage(error)
+    ? new ApiError('unavailable', 'The server cannot use its database right now. Try again shortly')
+    : new ApiError('internal', 'The server could not do this. Try again');
 }
 
 export function invalid(field: string, message: string): ApiError {
