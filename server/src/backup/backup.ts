@@ -5,11 +5,11 @@ import { pipeline } from 'node:stream/promises';
 import Sqlite from 'better-sqlite3';
 import { create } from 'tar';
 import { OperatorError, type Config } from '../config';
+import { withPostgres } from '../db/postgres';
 import { SQLITE_FILE } from '../db/sqlite';
 import { KEY_FILE, loadSecretKey } from '../keyring';
 import { MEDIA_FOLDER, mediaPath } from '../media/mediaStore';
 import { copyFromPostgres } from './copyTables';
-import { withPostgres } from './withPostgres';
 
 export const MANIFEST_FILE = 'backup.json';
 export const BACKUP_FORMAT = 1;

@@ -3,9 +3,9 @@ import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError, type Config } from '../config';
 import { migrate } from '../db/migrate';
+import { withPostgres } from '../db/postgres';
 import { lockOutOtherServers, openSqliteFile, SQLITE_FILE } from '../db/sqlite';
 import { copyToPostgres } from './copyTables';
-import { withPostgres } from './withPostgres';
 
 /** Returns the new name of the SQLite file, which is set aside so that no server sends its outbox a second time. */
 export async function moveToPostgres({ dataDir, databaseUrl }: Config): Promise<string> {

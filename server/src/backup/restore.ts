@@ -6,6 +6,7 @@ import { UNCONFIRMED_NOTICE } from '../channels/outbound/outbox';
 import { OperatorError, type Config } from '../config';
 import { INSTALLATION } from '../db/engine';
 import { migrate } from '../db/migrate';
+import { withPostgres } from '../db/postgres';
 import { openSqliteFile, SQLITE_FILE } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { suspendRunningFlows } from '../flows/suspension';
@@ -13,7 +14,6 @@ import { KEY_FILE } from '../keyring';
 import { MEDIA_FOLDER } from '../media/mediaStore';
 import { BACKUP_FORMAT, MANIFEST_FILE } from './backup';
 import { copyToPostgres } from './copyTables';
-import { withPostgres } from './withPostgres';
 
 /** Synchronous, since tar otherwise goes on writing files after it has reported damage. */
 function unpack(source: string, staging: string): { format: number } {

@@ -11,8 +11,19 @@ import { Signals } from './signals';
 type Opener = 'server' | 'command';
 
 async function openEngine(config: Config, signals: Signals, log: Log, opener: Opener): Promise<Engine> {
-  if (config.databaseUrl) return (await import('./postgres')).openPostgres(config.databaseUrl, signals, log);
-  return (await import('./sqlite')).openSqlite(config.dataDir, opener === 'server');
+  if (config.databaseUrl) {
+    const { openPostgres, withPostgres } = await import('./postgres');
+    await withPostgres(config.databaseUrl, migrate);
+    return openPostgres(config.databaseUrl, signals, log);
+  }
+  const engine = (await import('./sqlite')).openSqlite(config.dataDir, opener === 'server');
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return engine;
 }
 
 export async function openDatabase(
@@ -22,12 +33,5 @@ export async function openDatabase(
 ): Promise<Database> {
   mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   const signals = new Signals();
-  const engine = await openEngine(config, signals, log, opener);
-  try {
-    await migrate(engine);
-  } catch (error) {
-    await engine.close();
-    throw error;
-  }
-  return new Database(engine, signals, clock, log);
+  return new Database(await openEngine(config, signals, log, opener), signals, clock, log);
 }
