@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { Worker } from '../worker';
 import { checkChannel } from './channelSetup';
 import { JobRunner } from './inbound/jobRunner';
-import { Sender, type Line } from './outbound/sender';
+import { Sender, type Tenure } from './outbound/sender';
 import type { Link } from './transport';
 
 const RECHECK_MS = MINUTE;
@@ -16,7 +16,7 @@ export class ChannelRunner {
   readonly jobs: JobRunner;
   private readonly recovery: Worker;
   private readonly aborter = new AbortController();
-  private line: Line | null = null;
+  private readonly tenure: Tenure = { isHeld: false, line: null };
   private closing: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -24,23 +24,26 @@ export class ChannelRunner {
     channel: ChannelRow,
   ) {
     setMaxListeners(0, this.aborter.signal);
-    this.sender = new Sender(services, channel, () => this.line, this.aborter.signal);
-    this.jobs = new JobRunner(services, channel.id, this.aborter.signal);
+    this.sender = new Sender(services, channel, this.tenure, this.aborter.signal);
+    this.jobs = new JobRunner(services, channel.id, this.tenure, this.aborter.signal);
     let recheckAt = services.clock.now() + RECHECK_MS;
     this.recovery = new Worker('channel recovery', services, async () => {
       if (services.clock.now() < recheckAt) return recheckAt;
-      const { row, link } = services.channels.get(channel.id) ?? {};
-      if (row?.lastError && link?.transport.checkIsProof) await checkChannel(services, link, this.aborter.signal);
+      const link = this.tenure.line?.link;
+      const hasError = services.channels.get(channel.id)?.row.lastError;
+      if (hasError && link?.transport.checkIsProof) await checkChannel(services, link, this.aborter.signal);
       return (recheckAt = services.clock.now() + RECHECK_MS);
     });
-    for (const worker of [this.sender, this.jobs, this.recovery]) queueMicrotask(worker.wake);
+    this.recovery.wake();
   }
 
   /** Connects with these settings, unless it already has. With null, what is queued fails. */
   use(link: Link | null): void {
-    if (link === (this.line?.link ?? null)) return;
-    this.disconnect();
-    this.line = link && {
+    const { tenure } = this;
+    if (tenure.isHeld && link === (tenure.line?.link ?? null)) return;
+    this.letGo();
+    tenure.isHeld = true;
+    tenure.line = link && {
       link,
       limits: link.transport.limits(link.type, link.settings),
       connection: link.transport.connect(link, this.services),
@@ -55,13 +58,17 @@ export class ChannelRunner {
     await this.sender.stop();
     clearTimeout(patience);
     this.aborter.abort();
-    this.disconnect();
+    this.letGo();
     await Promise.all([idle, this.closing]);
   }
 
-  private disconnect(): void {
-    const connection = this.line?.connection;
-    const closed = (async (): Promise<void> => connection?.close?.())().catch((err: unknown) =>
+  /** Disconnects, and starts nothing until the next `use`. Sends under way still get their outcomes stored. */
+  letGo(): void {
+    const connection = this.tenure.line?.connection;
+    this.tenure.isHeld = false;
+    this.tenure.line = null;
+    if (!connection) return;
+    const closed = (async (): Promise<void> => connection.close?.())().catch((err: unknown) =>
       this.services.log.warn({ err }, 'A channel did not close cleanly'),
     );
     this.closing = Promise.all([this.closing, closed]).then(() => {});

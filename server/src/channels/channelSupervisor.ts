@@ -7,7 +7,6 @@ import { LEASE_MS, LEASE_RENEWAL_MS, Leases } from './leases';
 /** Runs the channels whose lease this node holds, and follows changes to their settings. */
 export class ChannelSupervisor {
   private readonly runners = new Map<string, ChannelRunner>();
-  private readonly ending = new Set<Promise<void>>();
   private readonly leases: Leases;
   private readonly worker: Worker;
   private leaseExpiry: NodeJS.Timeout | undefined;
@@ -35,8 +34,7 @@ export class ChannelSupervisor {
   async stop(): Promise<void> {
     await this.worker.stop();
     clearTimeout(this.leaseExpiry);
-    this.keepOnly(new Set());
-    await Promise.all(this.ending);
+    await Promise.all([...this.runners.values()].map((runner) => runner.stop()));
     await this.leases
       .release()
       .catch((err: unknown) => this.services.log.warn({ err }, 'The leases will expire by themselves'));
@@ -69,11 +67,6 @@ export class ChannelSupervisor {
   }
 
   private keepOnly(channelIds: Set<string>): void {
-    for (const [id, runner] of this.runners) {
-      if (channelIds.has(id)) continue;
-      this.runners.delete(id);
-      const ended: Promise<void> = runner.stop().finally(() => this.ending.delete(ended));
-      this.ending.add(ended);
-    }
+    for (const [id, runner] of this.runners) if (!channelIds.has(id)) runner.letGo();
   }
 }

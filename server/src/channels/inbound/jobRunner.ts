@@ -49,6 +49,7 @@ export class JobRunner {
   constructor(
     private readonly services: Services,
     private readonly channelId: string,
+    private readonly tenure: { readonly isHeld: boolean },
     private readonly aborted: AbortSignal,
   ) {
     this.worker = new Worker('channel jobs', services, () => this.startDueJobs());
@@ -64,7 +65,7 @@ export class JobRunner {
   private async startDueJobs(): Promise<number | null> {
     const { database, channels, clock, log } = this.services;
     const link = channels.get(this.channelId)?.link;
-    if (!link) return null;
+    if (!link || !this.tenure.isHeld) return null;
     const jobs = await database.read
       .selectFrom('channelJobs')
       .selectAll()

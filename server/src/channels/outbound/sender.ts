@@ -18,6 +18,12 @@ export interface Line {
   connection: Connection;
 }
 
+/** Whether this node runs the channel now. While it does, a channel with no line is a disconnected one. */
+export interface Tenure {
+  isHeld: boolean;
+  line: Line | null;
+}
+
 /** Bots get this share of the sends under way, so an agent's reply never waits behind a campaign. */
 const BOT_SHARE = 0.75;
 
@@ -31,7 +37,7 @@ export class Sender {
   constructor(
     private readonly services: Services,
     private readonly channel: Pick<ChannelRow, 'id' | 'workspaceId'>,
-    private readonly currentLine: () => Line | null,
+    private readonly tenure: Readonly<Tenure>,
     private readonly aborted: AbortSignal,
   ) {
     setMaxListeners(0, this.draining.signal);
@@ -48,9 +54,10 @@ export class Sender {
   }
 
   private async startDueMessages(): Promise<number | null> {
+    if (!this.tenure.isHeld) return null;
     const { database, clock } = this.services;
     const now = clock.now();
-    const slots = this.currentLine()?.limits.concurrency ?? 1;
+    const slots = this.tenure.line?.limits.concurrency ?? 1;
     for (const [direction, room] of [
       ['out', slots],
       ['bot', Math.ceil(slots * BOT_SHARE)],
@@ -81,10 +88,12 @@ export class Sender {
   }
 
   private async send(message: DueMessage): Promise<void> {
-    const line = this.currentLine();
+    const { isHeld, line } = this.tenure;
+    if (!isHeld) return;
+    const lane = message.direction === 'bot' ? 'background' : 'foreground';
     if (line)
       return deliver(
-        { services: this.services, line, aborted: this.aborted, awaitTurn: () => this.awaitTurn(line, message) },
+        { services: this.services, line, lane, aborted: this.aborted, awaitTurn: () => this.awaitTurn(line, message) },
         message,
       );
     await this.services.database.write(this.channel.workspaceId, async (tx) => {
@@ -93,11 +102,11 @@ export class Sender {
     });
   }
 
-  /** False if the sender is stopping or its settings have changed, in which case the part stays queued. */
+  /** False if the sender is stopping or its line has changed, in which case the part stays queued. */
   private async awaitTurn(line: Line, { address }: DueMessage): Promise<boolean> {
     await this.pause(this.pace.customerDelay(line.limits, address));
     await this.pause(this.pace.channelDelay(line.limits));
-    return !this.draining.signal.aborted && line === this.currentLine();
+    return !this.draining.signal.aborted && line === this.tenure.line;
   }
 
   private async pause(ms: number): Promise<void> {
