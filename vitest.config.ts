@@ -16,6 +16,8 @@ export default defineConfig({
           globalSetup: 'server/src/testing/postgresSetup.ts',
         },
       },
+      // Real server processes, which spend most of a test waiting for a lease or a time-out.
+      { test: { ...shared, name: 'chaos', include: ['chaos/**/*.test.ts'], testTimeout: 240_000, maxConcurrency: 8 } },
     ],
   },
 });

@@ -30,7 +30,7 @@ const chromium = {
 
 async function checkSources() {
   await check('Lint', ['eslint', '.']);
-  for (const project of ['contract', 'server', 'widget', 'app'])
+  for (const project of ['contract', 'server', 'widget', 'app', 'chaos'])
     await check(`Types: ${project}`, ['tsc', '-p', project]);
   await check('Phone bundles and native projects', ['node', 'scripts/check-phone-build.mjs']);
 }
@@ -39,6 +39,7 @@ async function checkServer() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
+  await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
   await check('Installed package', ['node', 'scripts/check-package.mjs']);
 }
 

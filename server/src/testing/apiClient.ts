@@ -73,7 +73,9 @@ export class ApiClient {
   /** Returns the status and the body, whatever they are. */
   attempt<E extends Endpoint>(endpoint: E, { params, query, body }: Input<E> = {}) {
     const search = new URLSearchParams(
-      Object.entries(query ?? {}).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]])),
+      Object.entries(query ?? {}).flatMap<[string, string]>(([name, value]) =>
+        value === undefined ? [] : [[name, String(value)]],
+      ),
     );
     return this.request(endpoint.method, `${fillPath(endpoint.path, params)}?${search}`, body);
   }

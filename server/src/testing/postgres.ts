@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import pg from 'pg';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';
@@ -36,15 +37,17 @@ export async function startPostgres({ durable = false } = {}) {
   const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   const user = process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = (program: string, ...args: string[]) =>
-    execFileSync(path.join(programs, program), ['-D', folder, ...args], { ...user, cwd: folder, stdio: 'ignore' });
+  const command = (program: string, ...args: string[]) =>
+    [path.join(programs, program), ['-D', folder, ...args], { ...user, cwd: folder }] as const;
+  // Stand-ins in this process must go on answering while PostgreSQL starts.
+  const run = (...line: Parameters<typeof command>) => promisify(execFile)(...command(...line));
 
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
   const start = () => run('pg_ctl', '-w', '-o', options, '-l', path.join(folder, 'log'), 'start');
-  const halt = () => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
-  run('initdb', '-U', 'crm', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
-  start();
+  const halt = () => execFileSync(...command('pg_ctl', '-w', '-m', 'immediate', 'stop'));
+  await run('initdb', '-U', 'crm', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await start();
   return {
     url: `postgres://crm@127.0.0.1:${port}/postgres`,
     start,

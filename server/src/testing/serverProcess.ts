@@ -5,7 +5,7 @@ import path from 'node:path';
 export type Settings = Record<string, string>;
 
 /** Nothing listens here, so a test that forgets a stand-in reaches no real provider. */
-const NOWHERE = 'http://127.0.0.1:2';
+export const NOWHERE = 'http://127.0.0.1:2';
 
 /** Keeps a server's files in `folder`, and all that it connects to on loopback. */
 export function isolatedSettings(folder: string): Settings {

@@ -38,7 +38,7 @@ export abstract class HttpProvider {
 
   protected abstract answer(call: Call, response: ServerResponse): Reply | Promise<Reply>;
 
-  async listen() {
+  async listen(atEnd: (close: () => Promise<void>) => void = onTestFinished) {
     const listener = await startStandIn(async (request, bytes, response) => {
       const call = await readCall(request, bytes);
       this.calls.push(call);
@@ -46,7 +46,7 @@ export abstract class HttpProvider {
       if ('file' in reply) response.writeHead(200, { 'content-type': reply.mime }).end(reply.file);
       else replyJson(response, reply.status ?? 200, reply.json);
     });
-    onTestFinished(listener.close);
+    atEnd(listener.close);
     this.url = listener.url;
     return this;
   }

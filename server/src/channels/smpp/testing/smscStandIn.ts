@@ -40,7 +40,7 @@ export class SmscStandIn {
   submitStatus = 0;
   answersEnquiries = true;
   nextId = 0x1a2b3d;
-  /** Runs when a submit is taken, before it is answered. */
+  /** Runs when a submit is taken, before it is answered. A status that it returns goes into the answer. */
   beforeAnswer: (submit: Submit) => unknown = () => {};
   readonly submits: Submit[] = [];
   /** The name of every PDU that came, in order. */
@@ -76,10 +76,21 @@ export class SmscStandIn {
     return eventually(() => this.bound);
   }
 
-  /** Resolves with the status of the response. */
+  dropBind() {
+    this.bound?.destroy();
+  }
+
+  /** Resolves with the status of the response, and rejects if the connection ends first. */
   async request(command: string, fields: PduFields = {}) {
     const session = await this.session();
-    return new Promise<number>((resolve) => session[command](fields, (pdu: any) => resolve(pdu.command_status)));
+    return new Promise<number>((resolve, reject) => {
+      const giveUp = () => reject(new Error(`The connection ended before the answer to ${command}`));
+      session.setMaxListeners(0).once('close', giveUp);
+      session[command](fields, (pdu: any) => {
+        session.off('close', giveUp);
+        resolve(pdu.command_status);
+      });
+    });
   }
 
   deliver(bytes: Buffer | string, fields: PduFields = {}) {
@@ -163,8 +174,8 @@ export class SmscStandIn {
     this.submits.push(submit);
     this.mostUnanswered = Math.max(this.mostUnanswered, ++this.unanswered);
     if (this.behaviour === 'silent') return;
-    await this.beforeAnswer(submit);
+    const command_status = Number(await this.beforeAnswer(submit)) || 0;
     this.unanswered -= 1;
-    session.send(pdu.response({ message_id: submit.id }));
+    session.send(pdu.response({ command_status, message_id: submit.id }));
   }
 }

@@ -1,4 +1,5 @@
 import { endpoints } from '@live-chat-crm/contract';
+import type { ApiClient } from '../../../testing/apiClient';
 import { startTestServer } from '../../../testing/startTestServer';
 import type { TestServerOptions } from '../../../testing/testServer';
 import { waitForMessage } from '../../testing/threads';
@@ -18,12 +19,8 @@ export function telegramMessage(messageId: number, content: string | object, cha
   };
 }
 
-/** A server with one channel to a stand-in for Telegram. */
-export async function startTelegram(settings: object = {}, options: TestServerOptions = {}) {
-  const telegram = await new BotApiStandIn().listen();
-  const server = await startTestServer({ ...options, env: { TELEGRAM_API_URL: telegram.url, ...options.env } });
-  const { admin } = server;
-  const channel = await admin.call(endpoints.createChannel, {
+export function connectTelegram(admin: ApiClient, settings: object = {}) {
+  return admin.call(endpoints.createChannel, {
     body: {
       type: 'telegram',
       label: 'Shop bot',
@@ -31,6 +28,14 @@ export async function startTelegram(settings: object = {}, options: TestServerOp
       settings: { botToken: BOT_TOKEN, ...settings },
     },
   });
+}
+
+/** A server with one channel to a stand-in for Telegram. */
+export async function startTelegram(settings: object = {}, options: TestServerOptions = {}) {
+  const telegram = await new BotApiStandIn().listen();
+  const server = await startTestServer({ ...options, env: { TELEGRAM_API_URL: telegram.url, ...options.env } });
+  const { admin } = server;
+  const channel = await connectTelegram(admin, settings);
   const write = (...args: Parameters<typeof telegramMessage>) => telegram.push({ message: telegramMessage(...args) });
 
   /** The usual customer writes "Hello", as message 1; returns their conversation's id. */

@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { databaseFaults } from './databaseFaults';
+import type { ServerNode } from './harness/serverNode';
+import type { Listener } from './listener';
+import type { Phones } from './phones';
+import type { Stage } from './stage';
+
+export interface Weather {
+  kills: number;
+  /** A hung connection takes ten seconds to notice, which a short run cannot spare. */
+  hangs: boolean;
+}
+
+/** Like a supervisor, it tries again: a node does not start while its database is down. */
+async function restart(stage: Stage, node: ServerNode): Promise<void> {
+  stage.over.throwIfAborted();
+  while (!(await node.start().catch(() => null))) await stage.beforeRetry();
+}
+
+/** Each kill waits for a send to be under way, so a slow machine makes a run longer and no easier. */
+async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<void> {
+  const dice = stage.dice.fork('kills');
+  for (let done = 0; done < kills; done++) {
+    const node = dice.pick(stage.installation.nodes);
+    await dice.pauseUpTo(2000);
+    await once(phones, 'offer', { signal: stage.over });
+    if (dice.below(2) === 0) await dice.pauseUpTo(100);
+    await node.kill();
+    stage.count('Fault: kill -9');
+    await restart(stage, node);
+  }
+}
+
+/** One round: each of the database's faults once, in a drawn order. */
+async function breakDatabase(stage: Stage, round: number, hangs: boolean): Promise<void> {
+  const dice = stage.dice.fork(`database ${round}`);
+  for (const [name, fault] of dice.shuffle(Object.entries(databaseFaults(stage.installation, dice, hangs)))) {
+    await dice.pauseUpTo(2500);
+    stage.over.throwIfAborted();
+    await fault(() => sleep(200 + dice.below(1000), undefined, { signal: stage.over }));
+    stage.count(`Fault: database, ${name}`);
+  }
+}
+
+async function cutSockets(stage: Stage, listeners: Listener[]): Promise<void> {
+  const dice = stage.dice.fork('sockets');
+  await stage.whileStormy(async () => {
+    await dice.pauseUpTo(1000);
+    dice.pick(listeners).cut();
+    stage.count('Fault: socket cut');
+  });
+}
+
+/** Rages until the kills are done and the database has had each of its faults, and leaves all of it mended. */
+export async function rage(
+  stage: Stage,
+  phones: Phones,
+  listeners: Listener[],
+  { kills, hangs }: Weather,
+): Promise<void> {
+  let isKilling = true;
+  async function breakDatabaseMeanwhile(): Promise<void> {
+    for (let round = 0; isKilling; round++) await breakDatabase(stage, round, hangs);
+    stage.isStormy = false;
+  }
+  await Promise.all([
+    killNodes(stage, phones, kills).then(() => (isKilling = false)),
+    breakDatabaseMeanwhile(),
+    cutSockets(stage, listeners),
+  ]);
+}
