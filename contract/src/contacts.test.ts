@@ -94,6 +94,10 @@ test('a name has 1 to 100 characters, outer spaces aside', () => {
   expect([' \u200b ', 'م', ` ${'a'.repeat(100)} `, 'a'.repeat(101)].map(fits)).toEqual([false, true, true, false]);
 });
 
+test('a missing name is asked for', () => {
+  expect(newContactBody.safeParse({}).error?.issues[0]?.message).toBe('Name is required');
+});
+
 test('custom fields are trimmed, and need a name', () => {
   expect(customFields.parse({ ' Plan ': ' Pro ' })).toEqual({ Plan: 'Pro' });
   expect(customFields.safeParse({ ' ': 'Pro' }).success).toBe(false);

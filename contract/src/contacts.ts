@@ -81,7 +81,9 @@ export const contactFieldsSchema = z.object({
 });
 export type ContactFields = z.output<typeof contactFieldsSchema>;
 
-export const newContactBody = contactFieldsSchema.partial().required({ name: true }).extend({ id: newRecordId });
+export const newContactBody = contactFieldsSchema
+  .partial()
+  .extend({ name: contactFieldsSchema.shape.name, id: newRecordId });
 export const contactChangesBody = contactFieldsSchema.partial().extend({ updatedAt: z.iso.datetime({ offset: true }) });
 export const contactConflictSchema = errorReplySchema.extend({ contact: contactSchema });
 

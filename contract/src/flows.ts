@@ -90,7 +90,7 @@ export const flowEndpoints = defineEndpoints({
     path: '/flows',
     access: 'admin',
     summary: 'Create a Smart Flow',
-    body: flowFieldsSchema.partial().required({ name: true }).extend({ id: newRecordId }),
+    body: flowFieldsSchema.partial().extend({ name: flowFieldsSchema.shape.name, id: newRecordId }),
     reply: flowSchema,
   },
   updateFlow: {
