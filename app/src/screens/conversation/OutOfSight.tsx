@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { copyText } from '../../components/feedback';
 import { useDraft } from '../../store';
 import { space } from '../../theme';
 import { EmptyView, Notice } from '../../ui';
-import { copyText } from './feedback';
 
 /** Takes the place of a conversation that went to a teammate, perhaps in the middle of a reply. */
 export function OutOfSight({ conversationId }: { conversationId: string }): ReactElement {

@@ -4,7 +4,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { openLink } from '../../components/feedback';
 import { mediaUrl, useChannels, useIsOffline, useSynced, useTabCounts } from '../../store';
 import { EmptyView } from '../../ui';
 import { isSearching, NO_FILTERS, type InboxChoices } from './useInboxChoices';
@@ -20,7 +20,7 @@ function FirstRun(): ReactElement {
   const tryPage = useChannels()
     .flatMap((channel) => (channel.disconnected ? [] : channel.links))
     .find((link) => link.kind === 'tryPage');
-  const action = tryPage && { title: 'Try your Webchat', onPress: () => void Linking.openURL(mediaUrl(tryPage.value)) };
+  const action = tryPage && { title: 'Try your Webchat', onPress: () => openLink(mediaUrl(tryPage.value)) };
   return <EmptyView icon={Inbox} message={NOTHING_YET} action={action} />;
 }
 

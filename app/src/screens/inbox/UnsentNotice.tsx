@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askToDiscard } from '../../components/askToDiscard';
+import { copyText } from '../../components/feedback';
 import { retryMessage, useSynced, type OutboxEntry } from '../../store';
 import { space } from '../../theme';
 import { Button, Card, Notice, Sheet, Text } from '../../ui';
-import { copyText } from '../conversation/feedback';
 
 function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const copy = (): void => void copyText(entry.text);

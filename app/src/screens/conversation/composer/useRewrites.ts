@@ -1,10 +1,10 @@
 import { LANGUAGE_NAMES, type Conversation } from '@live-chat-crm/contract';
 import { useEffect, useRef, useState } from 'react';
 import { explain, hasStatus } from '../../../api';
+import { reportAs } from '../../../components/feedback';
 import { draftReply, recentDialogue, setDraft, syncedState, translateDraft, useDraft } from '../../../store';
 import { isOffline } from '../../../sync';
 import { toast } from '../../../ui';
-import { reportAs } from '../feedback';
 import { currentDraft } from './useComposition';
 
 const NO_DRAFT = "Couldn't draft a reply";

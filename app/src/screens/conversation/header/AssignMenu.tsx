@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { reportAs } from '../../../components/feedback';
 import { UserAvatar } from '../../../components/UserAvatar';
 import { changeConversation, syncedState, useUser } from '../../../store';
 import { viewerOf } from '../../../sync';
 import { IconDisc, Sheet, Tappable, toast } from '../../../ui';
-import { reportAs } from '../feedback';
 import { AssigneeChoices } from './AssigneeChoices';
 
 /** Shows who has the conversation, and opens the list of who could. */

@@ -7,10 +7,10 @@ import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openLink } from '../../../components/feedback';
 import { mediaUrl } from '../../../store';
 import { space } from '../../../theme';
 import { IconDisc, Tappable, Text } from '../../../ui';
-import { openLink } from '../feedback';
 import { Photo } from './Photo';
 import { voiceOf } from './voices';
 

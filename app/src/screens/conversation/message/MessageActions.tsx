@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { copyText } from '../../../components/feedback';
 import { writingStyleOf } from '../../../lib/writing';
 import { radii, space, themedStyles } from '../../../theme';
 import { ListRow, Text } from '../../../ui';
-import { copyText } from '../feedback';
 import { useMessageTranslation } from '../translation/useMessageTranslation';
 
 export function MessageActions({ message, onDone }: { message: Message; onDone: () => void }): ReactElement {

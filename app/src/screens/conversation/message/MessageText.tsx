@@ -1,9 +1,9 @@
 import { tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { copyText, openLink } from '../../../components/feedback';
 import { writingStyleOf } from '../../../lib/writing';
 import { Text } from '../../../ui';
-import { copyText, openLink } from '../feedback';
 import type { Voice } from './voices';
 
 /** A stranger's message may not link to a file or into another app. */

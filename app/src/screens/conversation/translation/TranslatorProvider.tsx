@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { reportAs } from '../feedback';
+import { reportAs } from '../../../components/feedback';
 import { ThreadTranslator } from './ThreadTranslator';
 
 const TranslatorContext = createContext<ThreadTranslator | null>(null);

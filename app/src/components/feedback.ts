@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { explain } from '../../api';
-import { toast } from '../../ui';
+import { explain } from '../api';
+import { toast } from '../ui';
 
 /** For `catch`: a toast that says what failed, and the server's reason. */
 export function reportAs(title: string): (error: unknown) => void {
