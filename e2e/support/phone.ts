@@ -106,6 +106,7 @@ export class Phone {
       newId: randomUUID,
       watchNetwork: network.watch,
       watchForeground: new Toggle().watch,
+      watchOtherTabs: () => () => {},
     };
   }
 

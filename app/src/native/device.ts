@@ -4,8 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { AppState, Platform } from 'react-native';
 import { createCall } from '../api';
-import { systemClock, type Device, type Dial, type Watch } from '../sync';
+import { ignoreFailure, systemClock, type Device, type Dial, type Watch } from '../sync';
 import { imageShelf } from './imageShelf';
+import { watchOtherTabs } from './otherTabs';
 
 // Left on, netinfo would probe Google. Whether our own server answers is for the socket to tell.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -23,8 +24,17 @@ const dial: Dial = (url, token, { onText, onClose }) => {
   return socket;
 };
 
-const watchNetwork: Watch = (listener) =>
-  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+const watchNetwork: Watch = (listener) => {
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // iOS tells an app in the background of no change, so "offline" would outlast the network's return.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh().catch(ignoreFailure);
+  });
+  return () => {
+    unsubscribe();
+    returns.remove();
+  };
+};
 
 const watchForeground: Watch = (listener) => {
   listener(AppState.currentState !== 'background');
@@ -46,4 +56,5 @@ export const device: Device = {
   dial,
   watchNetwork,
   watchForeground,
+  watchOtherTabs,
 };

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { rebaseUrl, type AnyCall, type Call } from '../api';
 import { device, forgetPictures } from '../native/device';
 import { tokenVault } from '../native/tokenVault';
-import { ignoreFailure, parseJson, SyncClient, type Account, type Cancel } from '../sync';
+import { ignoreFailure, oneAtATime, parseJson, SyncClient, type Account, type Cancel } from '../sync';
 
 const SERVER_KEY = 'server-address';
 const USER_KEY = 'signed-in-user';
@@ -62,10 +62,16 @@ export function mediaUrl(url: string): string {
   return rebaseUrl(url, serverAddress());
 }
 
+/** Another tab may have signed in since, and its session stays. */
+async function forget(token: string | undefined): Promise<void> {
+  const stored = await tokenVault.read().catch(() => token);
+  if (stored === token) await Promise.allSettled([tokenVault.clear(), device.storage.removeItem(USER_KEY)]);
+}
+
 async function end(stop: (client: SyncClient) => Promise<void>, expiredEmail: string | null): Promise<void> {
-  const client = currentClient();
+  const token = activeToken;
   activeToken = undefined;
-  await Promise.allSettled([tokenVault.clear(), device.storage.removeItem(USER_KEY), forgetPictures(), stop(client)]);
+  await Promise.allSettled([forget(token), forgetPictures(), stop(currentClient())]);
   useSession.setState({ status: 'signedOut', expiredEmail });
 }
 
@@ -91,6 +97,17 @@ export async function restoreSession(): Promise<void> {
   const askToSignIn = (): void => useSession.setState({ status: 'signedOut' });
   if (serverUrl && user && token) await begin({ serverUrl, user, token }).catch(askToSignIn);
   else askToSignIn();
+}
+
+/** A browser's tabs share one session: a sign-in or sign-out in one holds for all, offline too. */
+export function followOtherTabs(): Cancel {
+  const inTurn = oneAtATime();
+  async function follow(): Promise<void> {
+    if ((await tokenVault.read()) === activeToken) return;
+    if (activeToken) await end((client) => client.suspend(), null);
+    await restoreSession();
+  }
+  return device.watchOtherTabs((key) => key === USER_KEY && void inTurn(follow));
 }
 
 export async function setServerUrl(serverUrl: string): Promise<void> {

@@ -6,6 +6,7 @@ import {
   openThread,
   queuedMessage,
   type Cancel,
+  type LocalImage,
   type Outgoing,
   type ThreadMessage,
 } from '../sync';
@@ -91,4 +92,8 @@ export function useDraft(conversationId: string): string {
 /** An empty text removes the draft. */
 export function setDraft(conversationId: string, text: string): void {
   currentClient().drafts.set(conversationId, text);
+}
+
+export function setDraftImage(conversationId: string, image: LocalImage | undefined): void {
+  currentClient().drafts.setImage(conversationId, image);
 }

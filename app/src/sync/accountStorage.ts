@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from './ports';
-import { ignoreFailure, parseJson } from './records';
+import { parseJson } from './records';
+import { oneAtATime } from './turns';
 
 export const CACHE_KEY = 'cache';
 
@@ -7,7 +8,7 @@ export const CACHE_KEY = 'cache';
 export class AccountStorage {
   private readonly storage: KeyValueStorage;
   private readonly prefix: string;
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
   private closed = false;
 
   constructor(storage: KeyValueStorage, serverUrl: string, userId: string) {
@@ -21,7 +22,7 @@ export class AccountStorage {
 
   async keys(startingWith: string): Promise<string[]> {
     const all = await this.storage.getAllKeys();
-    return all.filter((key) => key.startsWith(this.prefix + startingWith)).map((key) => key.slice(this.prefix.length));
+    return all.flatMap((key) => this.ownKey(key) ?? []).filter((key) => key.startsWith(startingWith));
   }
 
   /** When the device is full, the cache gives way: it can be fetched again, and what the user wrote cannot. */
@@ -42,9 +43,8 @@ export class AccountStorage {
     return this.inTurn(async () => void (this.closed = true));
   }
 
-  private inTurn(write: () => Promise<void>): Promise<void> {
-    const written = this.lastWrite.then(write);
-    this.lastWrite = written.catch(ignoreFailure);
-    return written;
+  /** What this account calls one of the device's keys, if it is one of its own. */
+  ownKey(deviceKey: string): string | undefined {
+    return deviceKey.startsWith(this.prefix) ? deviceKey.slice(this.prefix.length) : undefined;
   }
 }

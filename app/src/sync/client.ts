@@ -52,6 +52,7 @@ export class SyncClient {
       client.replica.store.subscribe((state, before) => client.changed(state, before)),
       device.watchNetwork((hasNetwork) => client.connection.setNetwork(hasNetwork)),
       device.watchForeground((inForeground) => client.setForeground(inForeground)),
+      device.watchOtherTabs((key) => client.followOtherTab(storage.ownKey(key))),
     );
     client.refresh();
     return client;
@@ -167,6 +168,12 @@ export class SyncClient {
     // The system may end a background app without notice.
     if (inForeground) this.catchUp();
     else void this.save();
+  }
+
+  private followOtherTab(key: string | undefined): void {
+    if (key === undefined) return;
+    this.outbox.follow(key);
+    this.drafts.follow(key).catch(ignoreFailure);
   }
 
   private catchUp(): void {

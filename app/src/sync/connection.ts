@@ -15,6 +15,10 @@ const SILENCE_MS = HEARTBEAT_MS * 1.5;
 const PING_REPLY_MS = 5000;
 /** A replay is handed on in batches, so that catching up draws the screen a few times and not once an event. */
 const REPLAY_BATCH = 500;
+/** Past this many frames, fetching afresh is far less data and work than replaying the rest. */
+const LONGEST_REPLAY = 2000;
+/** The server answers an event number that it has not reached with a reset. */
+const START_OVER = Number.MAX_SAFE_INTEGER;
 
 interface ConnectionOptions {
   clock: Clock;
@@ -31,6 +35,7 @@ interface Attempt {
   socket?: Socket;
   /** Frames held back until the first heartbeat. Null after it. */
   replay: ServerFrame[] | null;
+  replayed: number;
 }
 
 /** Keeps one socket open for as long as there is a network. */
@@ -73,13 +78,13 @@ export class Connection {
     this.hangUp();
   }
 
-  private async connect(): Promise<void> {
-    const attempt: Attempt = { replay: [] };
+  private async connect(resumePoint?: number): Promise<void> {
+    const attempt: Attempt = { replay: [], replayed: 0 };
     const isCurrent = (): boolean => this.attempt === attempt;
     this.attempt = attempt;
     this.expectFrameWithin(HANDSHAKE_MS);
     try {
-      const after = await this.options.resumePoint();
+      const after = await (resumePoint ?? this.options.resumePoint());
       if (!isCurrent()) return;
       attempt.socket = this.options.dial(after, {
         onText: (text) => isCurrent() && this.receive(attempt, text),
@@ -99,6 +104,10 @@ export class Connection {
 
     attempt.replay.push(frame);
     const caughtUp = frame.type === 'heartbeat';
+    if (!caughtUp && ++attempt.replayed > LONGEST_REPLAY) {
+      this.hangUp();
+      return void this.connect(START_OVER);
+    }
     if (caughtUp || attempt.replay.length >= REPLAY_BATCH) this.options.onFrames(attempt.replay.splice(0));
     if (!caughtUp) return;
     attempt.replay = null;
@@ -108,7 +117,7 @@ export class Connection {
 
   private closed(attempt: Attempt, code: number): void {
     if (code === SIGNED_OUT_CLOSE_CODE) return this.options.onSignedOut();
-    if (attempt.replay?.length === 0) this.options.onRefused();
+    if (attempt.replay && attempt.replayed === 0) this.options.onRefused();
     this.reconnectLater();
   }
 

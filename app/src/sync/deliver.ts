@@ -17,9 +17,9 @@ export async function post(call: Call, { id, conversationId, kind, text, attachm
 }
 
 /** Why a message cannot be sent as things stand, or null if it is worth another try. */
-export function refusalIn(error: unknown, tries: number): string | null {
+export function refusalIn(error: unknown, serverFaults: number): string | null {
   if (!(error instanceof RequestError)) return IMAGE_LOST;
   if (PASSING_STATUSES.includes(error.status) || error.status > 500) return null;
-  if (error.status === 500 && tries < SERVER_FAULT_TRIES) return null;
+  if (error.status === 500 && serverFaults < SERVER_FAULT_TRIES) return null;
   return error.code === 'not_found' ? OUT_OF_SIGHT : (Object.values(error.fields)[0] ?? error.message);
 }

@@ -1,11 +1,11 @@
-import { z } from 'zod';
 import type { AccountStorage } from './accountStorage';
-import { ignoreFailure, without } from './records';
+import type { LocalImage } from './ports';
+import { ignoreFailure, withValue } from './records';
 import type { Replica } from './replica';
 
 const PREFIX = 'draft|';
 
-/** The text typed in each conversation and not yet sent. */
+/** What has been written or attached in each conversation and not yet sent. */
 export class Drafts {
   private readonly replica: Replica;
   private readonly storage: AccountStorage;
@@ -16,19 +16,28 @@ export class Drafts {
   }
 
   async restore(): Promise<void> {
-    const drafts: Record<string, string> = {};
-    for (const key of await this.storage.keys(PREFIX)) {
-      const text = z.string().safeParse(await this.storage.read(key)).data;
-      if (text) drafts[key.slice(PREFIX.length)] = text;
-    }
-    this.replica.update(() => ({ drafts }));
+    await Promise.all((await this.storage.keys(PREFIX)).map((key) => this.follow(key)));
+  }
+
+  /** Shows what is stored under a key, which another tab may have changed. */
+  async follow(key: string): Promise<void> {
+    if (!key.startsWith(PREFIX)) return;
+    const text = await this.storage.read(key);
+    this.show(key.slice(PREFIX.length), typeof text === 'string' ? text : '');
   }
 
   set(conversationId: string, text: string): void {
     const key = PREFIX + conversationId;
-    this.replica.update(({ drafts }) => ({
-      drafts: text ? { ...drafts, [conversationId]: text } : without(drafts, conversationId),
-    }));
+    this.show(conversationId, text);
     (text ? this.storage.write(key, JSON.stringify(text)) : this.storage.remove(key)).catch(ignoreFailure);
+  }
+
+  /** Unlike the text, it lasts only while the app runs. */
+  setImage(conversationId: string, image: LocalImage | undefined): void {
+    this.replica.update(({ draftImages }) => ({ draftImages: withValue(draftImages, conversationId, image) }));
+  }
+
+  private show(conversationId: string, text: string): void {
+    this.replica.update(({ drafts }) => ({ drafts: withValue(drafts, conversationId, text) }));
   }
 }

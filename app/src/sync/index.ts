@@ -8,3 +8,4 @@ export { ignoreFailure, parseJson, without } from './records';
 export * from './selectors';
 export type { ConnectionState, SyncState } from './state';
 export { loadOlder, openThread } from './threads';
+export { oneAtATime } from './turns';

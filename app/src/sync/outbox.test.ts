@@ -86,6 +86,19 @@ test('a passing failure holds back its own conversation and no other', async () 
   expect(received(rig)).toEqual(['elsewhere', 'first', 'second']);
 });
 
+test('a long outage does not use up the tries that a server fault is allowed', async () => {
+  const rig = await SyncRig.start();
+  const relent = refuse(rig, 'Thanks', refusal(503, 'unavailable'));
+  await rig.client.outbox.add('chat', { text: 'Thanks' });
+  await rig.clock.advance(600_000);
+  refuse(rig, 'Thanks', refusal(500, 'internal'));
+  await rig.clock.advance(30_000);
+
+  relent();
+  await rig.clock.advance(30_000);
+  expect(received(rig)).toEqual(['Thanks']);
+});
+
 test('a message that keeps breaking the server is set aside', async () => {
   const rig = await SyncRig.start();
   refuse(rig, 'poison', refusal(500, 'internal', 'Something broke'));

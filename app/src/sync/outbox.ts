@@ -1,11 +1,13 @@
 import { endpoints } from '@live-chat-crm/contract';
+import { hasStatus } from '../api';
 import type { AccountStorage } from './accountStorage';
 import { backoffMs } from './backoff';
 import { post, refusalIn } from './deliver';
-import { OUTBOX_VERSION, storedEntrySchema, type OutboxEntry } from './outboxEntry';
+import { inOrder, OUTBOX_VERSION, storedEntrySchema, type OutboxEntry } from './outboxEntry';
 import type { Cancel, Device, LocalImage } from './ports';
 import { ignoreFailure } from './records';
 import type { Replica } from './replica';
+import { oneAtATime } from './turns';
 
 const PREFIX = 'outbox|';
 
@@ -18,6 +20,8 @@ export interface Outgoing {
 /** One conversation's sending: a request is under way, or it waits to try again. */
 interface Lane {
   tries: number;
+  /** The last tries that all got a 500. */
+  serverFaults: number;
   cancelWait?: Cancel;
 }
 
@@ -27,7 +31,7 @@ export class Outbox {
   private readonly storage: AccountStorage;
   private readonly device: Device;
   private readonly lanes = new Map<string, Lane>();
-  private lastAdded: Promise<void> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
   private lastQueuedAt = 0;
   private stopped = false;
 
@@ -46,9 +50,24 @@ export class Outbox {
   async restore(): Promise<void> {
     const stored = await Promise.all((await this.storage.keys(PREFIX)).map((key) => this.storage.read(key)));
     const entries = stored.flatMap((value) => storedEntrySchema.safeParse(value).data ?? []);
-    const outbox = await Promise.all(entries.sort((a, b) => a.queuedAt - b.queuedAt).map((one) => this.located(one)));
+    const outbox = await Promise.all(inOrder(entries).map((one) => this.located(one)));
     this.lastQueuedAt = outbox.at(-1)?.queuedAt ?? 0;
     this.replica.update(() => ({ outbox }));
+  }
+
+  /** Takes in what another tab did to a stored key. That tab sends what it queued, and this one does at its next flush. */
+  follow(key: string): void {
+    if (!key.startsWith(PREFIX)) return;
+    void this.inTurn(async () => {
+      const stored = storedEntrySchema.safeParse(await this.storage.read(key)).data;
+      const shown = stored ? [await this.located(stored)] : [];
+      const hasArrived =
+        stored && this.replica.state.threads[stored.conversationId]?.messages.some(({ id }) => id === stored.id);
+      if (hasArrived) return;
+      this.replica.update(({ outbox }) => ({
+        outbox: inOrder([...outbox.filter(({ id }) => PREFIX + id !== key), ...shown]),
+      }));
+    });
   }
 
   /** Resolves once the message is stored and shown. If it rejects, nothing was queued. */
@@ -66,15 +85,13 @@ export class Outbox {
       failure: null,
     };
     // In turn, so that a text does not overtake an image that is slower to store.
-    const added = this.lastAdded.then(async () => {
+    return this.inTurn(async () => {
       if (image) await this.device.images.keep(entry.id, image);
       const shown = await this.located(entry);
       await this.store(entry).catch((error: unknown) => this.erase(entry).then(() => Promise.reject(error)));
       this.replica.update(({ outbox }) => ({ outbox: [...outbox, shown] }));
       this.sendNext(conversationId);
     });
-    this.lastAdded = added.catch(ignoreFailure);
-    return added;
   }
 
   /** A failed message joins the end of the queue, which is where the customer will see it. */
@@ -103,34 +120,35 @@ export class Outbox {
   stop(): Promise<void> {
     this.stopped = true;
     for (const lane of this.lanes.values()) lane.cancelWait?.();
-    return this.lastAdded;
+    return this.inTurn(async () => undefined);
   }
 
-  private sendNext(conversationId: string, tries = 0): void {
+  private sendNext(conversationId: string, waited?: Lane): void {
     const { outbox, connection } = this.replica.state;
     if (this.stopped || connection === 'offline' || this.lanes.has(conversationId)) return;
     const entry = outbox.find((one) => one.conversationId === conversationId && !one.failure);
     if (!entry) return;
 
-    const lane: Lane = { tries: tries + 1 };
-    const release = (triesSoFar: number): void => {
+    const lane: Lane = { tries: (waited?.tries ?? 0) + 1, serverFaults: waited?.serverFaults ?? 0 };
+    const release = (unsettled?: Lane): void => {
       this.lanes.delete(conversationId);
-      this.sendNext(conversationId, triesSoFar);
+      this.sendNext(conversationId, unsettled);
     };
     this.lanes.set(conversationId, lane);
-    void this.attempt(entry, lane.tries).then((isSettled) => {
-      if (isSettled || this.stopped) return release(0);
+    void this.attempt(entry, lane).then((isSettled) => {
+      if (isSettled || this.stopped) return release();
       const { clock } = this.device;
-      lane.cancelWait = clock.after(backoffMs(lane.tries, clock.random()), () => release(lane.tries));
+      lane.cancelWait = clock.after(backoffMs(lane.tries, clock.random()), () => release(lane));
     });
   }
 
   /** False if the entry is to be tried again. */
-  private async attempt(entry: OutboxEntry, tries: number): Promise<boolean> {
+  private async attempt(entry: OutboxEntry, lane: Lane): Promise<boolean> {
     try {
       await post(this.replica.call, { ...entry, attachmentId: entry.attachmentId ?? (await this.upload(entry)) });
     } catch (error) {
-      const failure = refusalIn(error, tries);
+      lane.serverFaults = hasStatus(error, 500) ? lane.serverFaults + 1 : 0;
+      const failure = refusalIn(error, lane.serverFaults);
       if (failure) this.amend(entry.id, { failure });
     }
     return this.find(entry.id)?.failure !== null;
@@ -150,7 +168,7 @@ export class Outbox {
     const entry = { ...held, ...changes };
     this.store(entry).catch(ignoreFailure);
     this.replica.update(({ outbox }) => ({
-      outbox: outbox.map((one) => (one === held ? entry : one)).sort((a, b) => a.queuedAt - b.queuedAt),
+      outbox: inOrder(outbox.map((one) => (one === held ? entry : one))),
     }));
   }
 

@@ -24,3 +24,7 @@ export interface OutboxEntry extends z.infer<typeof storedEntrySchema> {
   /** Where this run of the app can show the image from. Never stored. */
   imageUri?: string;
 }
+
+export function inOrder(entries: OutboxEntry[]): OutboxEntry[] {
+  return [...entries].sort((a, b) => a.queuedAt - b.queuedAt);
+}

@@ -58,6 +58,8 @@ export interface Device {
   newId(): string;
   watchNetwork: Watch;
   watchForeground: Watch;
+  /** Reports each key of `storage` that another tab of the browser changes. */
+  watchOtherTabs(listener: (key: string) => void): Cancel;
 }
 
 export const systemClock: Clock = {

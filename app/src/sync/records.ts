@@ -2,6 +2,11 @@ export function without<Value>(record: Record<string, Value>, key: string): Reco
   return key in record ? Object.fromEntries(Object.entries(record).filter(([held]) => held !== key)) : record;
 }
 
+/** An empty value removes the key. */
+export function withValue<Value>(record: Record<string, Value>, key: string, value?: Value): Record<string, Value> {
+  return value ? { ...record, [key]: value } : without(record, key);
+}
+
 export function only<Value>(record: Record<string, Value>, keys: readonly string[]): Record<string, Value> {
   return Object.fromEntries(keys.flatMap((key) => (record[key] === undefined ? [] : [[key, record[key]]])));
 }

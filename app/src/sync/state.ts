@@ -14,6 +14,7 @@ import {
 } from '@live-chat-crm/contract';
 import { z } from 'zod';
 import type { OutboxEntry } from './outboxEntry';
+import type { LocalImage } from './ports';
 
 /** The newest messages of a conversation, oldest first, with no gap between them. */
 const threadSchema = z.object({
@@ -67,6 +68,7 @@ export interface SyncState extends Cache {
   viewerIds: string[];
   outbox: OutboxEntry[];
   drafts: Record<string, string>;
+  draftImages: Record<string, LocalImage>;
 }
 
 export function emptyCache(me: User): Cache {
@@ -101,5 +103,6 @@ export function initialState(cache: Cache): SyncState {
     viewerIds: [],
     outbox: [],
     drafts: {},
+    draftImages: {},
   };
 }

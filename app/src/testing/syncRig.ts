@@ -57,6 +57,7 @@ export class SyncRig {
       newId: randomUUID,
       watchNetwork: this.network.watch,
       watchForeground: this.foreground.watch,
+      watchOtherTabs: () => () => {},
     };
     this.client = await SyncClient.start({ serverUrl: 'https://crm.test', token: 'token', user: server.me }, device, {
       onFrame: () => undefined,

@@ -19,13 +19,13 @@ export interface RowFacts {
   tags: Tag[];
 }
 
-function previewOf({ outbox, drafts, onScreenId }: SyncState, { id, lastPreview }: Conversation): Preview {
+function previewOf({ outbox, drafts, draftImages, onScreenId }: SyncState, { id, lastPreview }: Conversation): Preview {
   const unsent = outbox.filter((entry) => entry.conversationId === id);
   const entry = unsent.find(({ failure }) => failure) ?? unsent.at(-1);
   // The row is covered while its conversation is on screen, and need not follow each keystroke.
   if (id === onScreenId) return { text: lastPreview };
   if (entry) return { mark: entry.failure ? 'Not sent' : 'Sending', text: entry.text || 'Photo' };
-  const draft = drafts[id]?.trim();
+  const draft = drafts[id]?.trim() || (draftImages[id] && 'Photo');
   return draft ? { mark: 'Draft', text: draft } : { text: lastPreview };
 }
 

@@ -120,7 +120,7 @@ test('a closing reply window counts down, and shuts by itself', async () => {
   expect(sendButton()).toBeDisabled();
 });
 
-test('a photo can go with no text, and a denied camera says what to do', async () => {
+test('a photo waits while the screen is left, then goes once with no text, and a denied camera says what to do', async () => {
   const image = { uri: 'file:///photo.jpg', width: 40, height: 30, mimeType: 'image/jpeg' } as const;
   jest
     .spyOn(images, 'pickImage')
@@ -133,8 +133,12 @@ test('a photo can go with no text, and a denied camera says what to do', async (
   await press('Attach image');
   await press('Choose from library');
   await screen.findByLabelText('Remove image');
-  await press('Send');
+  screen.unmount();
+  renderConversation();
+  await screen.findByLabelText('Remove image');
+  const send = sendButton();
+  await act(async () => [1, 2].forEach(() => fireEvent.press(send)));
   await screen.findByText('Sent');
-  expect(server.requestsTo(endpoints.sendMessage)[0]!.body).toMatchObject({ text: '', attachmentId: 'attachment' });
+  expect(server.requestsTo(endpoints.sendMessage)).toMatchObject([{ body: { text: '', attachmentId: 'attachment' } }]);
   expect(screen.queryByLabelText('Remove image')).toBeNull();
 });

@@ -1,8 +1,8 @@
 import { LIMITS, textLimitFor, type Conversation } from '@live-chat-crm/contract';
 import { useState } from 'react';
 import { tapHaptic } from '../../../native/haptics';
-import type { PickedImage } from '../../../native/images';
-import { queueMessage, setDraft, syncedState, useDraft } from '../../../store';
+import { queueMessage, setDraft, setDraftImage, syncedState, useDraft, useSynced } from '../../../store';
+import type { LocalImage } from '../../../sync';
 import { toast } from '../../../ui';
 
 export interface Composition {
@@ -10,8 +10,8 @@ export interface Composition {
   setIsNote: (isNote: boolean) => void;
   text: string;
   setText: (text: string) => void;
-  image: PickedImage | undefined;
-  setImage: (image: PickedImage | undefined) => void;
+  image: LocalImage | undefined;
+  setImage: (image: LocalImage | undefined) => void;
   limit: number;
   /** There is something to send, and it fits. */
   isReady: boolean;
@@ -30,29 +30,31 @@ export function currentDraft(key: string): string {
 /** The reply or private note that is being written. */
 export function useComposition({ id, channelType }: Conversation): Composition {
   const [isNote, setIsNote] = useState(() => currentDraft(id) === '' && currentDraft(noteDraftKey(id)) !== '');
-  const [replyImage, setImage] = useState<PickedImage>();
   const key = isNote ? noteDraftKey(id) : id;
   const text = useDraft(key);
-  const image = isNote ? undefined : replyImage;
+  const image = useSynced((state) => state.draftImages[key]);
   const limit = isNote ? LIMITS.messageText : textLimitFor(channelType);
-  const canGo = ({ length }: string): boolean => (length > 0 || image !== undefined) && length <= limit;
+  const canGo = ({ length }: string, attached?: LocalImage): boolean =>
+    (length > 0 || attached !== undefined) && length <= limit;
 
   async function send(): Promise<void> {
     // Read afresh and cleared at once, so that a second tap finds nothing to send.
     const written = currentDraft(key).trim();
-    if (!canGo(written)) return;
+    const attached = syncedState().draftImages[key];
+    if (!canGo(written, attached)) return;
     setDraft(key, '');
-    if (image) setImage(undefined);
+    setDraftImage(key, undefined);
     tapHaptic();
     try {
-      await queueMessage(id, { kind: isNote ? 'note' : 'message', text: written, image });
+      await queueMessage(id, { kind: isNote ? 'note' : 'message', text: written, image: attached });
     } catch {
       setDraft(key, [written, currentDraft(key)].filter(Boolean).join('\n'));
-      if (image) setImage(image);
+      if (attached) setDraftImage(key, attached);
       toast.error("Couldn't save the message", { detail: 'Free some space on this device, then send it again.' });
     }
   }
 
   const setText = (typed: string): void => setDraft(key, typed);
-  return { isNote, setIsNote, text, setText, image, setImage, limit, isReady: canGo(text.trim()), send };
+  const setImage = (picked: LocalImage | undefined): void => setDraftImage(id, picked);
+  return { isNote, setIsNote, text, setText, image, setImage, limit, isReady: canGo(text.trim(), image), send };
 }
