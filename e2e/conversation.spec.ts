@@ -132,3 +132,16 @@ test('teammates see each other and their notes, until the conversation is handed
   await expect(inboxRow(page, 'José')).toHaveCount(0);
   expect(gateway.attempts).toEqual([]);
 });
+
+test('Send stays in reach of a long draft on a small phone with its keyboard open', async ({
+  page,
+  server,
+  gateway,
+}) => {
+  await gateway.open('José', 'Hola');
+  await signInAndOpen(page, server, 'José');
+  await page.setViewportSize({ width: 320, height: 280 });
+  await composer(page).fill('One line of many\n'.repeat(12));
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Back')).toBeInViewport({ ratio: 1 });
+});

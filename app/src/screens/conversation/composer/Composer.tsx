@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContactLanguage } from '../../../store';
-import { radii, space, themedStyles, usePalette } from '../../../theme';
+import { radii, space, TAP_SIZE, themedStyles, usePalette } from '../../../theme';
 import { Notice } from '../../../ui';
 import { ComposerInput } from './ComposerInput';
 import { ComposerTools } from './ComposerTools';
@@ -45,19 +45,21 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         <Notice strip message={rule.notice} tone={blocked ? 'danger' : 'warning'} icon={blocked ? undefined : Clock} />
       )}
       {!isNote && text.trim() !== '' && <RewriteBar rewrites={rewrites} contactLanguage={contactLanguage} />}
-      {image && <ImagePreview uri={image.uri} onRemove={() => composition.setImage(undefined)} />}
-      <ComposerInput
-        ref={input}
-        label={isNote ? 'Private note' : 'Message'}
-        placeholder={isNote ? 'Write a note for your team' : replyPrompt}
-        placeholderTextColor={isNote ? colors.warningText : colors.faintText}
-        value={text}
-        readOnly={blocked}
-        onChangeText={composition.setText}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        onSend={send}
-      />
+      <View style={styles.content}>
+        {image && <ImagePreview uri={image.uri} onRemove={() => composition.setImage(undefined)} />}
+        <ComposerInput
+          ref={input}
+          label={isNote ? 'Private note' : 'Message'}
+          placeholder={isNote ? 'Write a note for your team' : replyPrompt}
+          placeholderTextColor={isNote ? colors.warningText : colors.faintText}
+          value={text}
+          readOnly={blocked}
+          onChangeText={composition.setText}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onSend={send}
+        />
+      </View>
       <LengthCounter text={text.trim()} limit={limit} isSms={channelType === 'sms' && !isNote} />
       <ComposerTools
         composition={composition}
@@ -71,7 +73,9 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
+  // The field gives way when the keyboard leaves little room, so that Send stays in reach.
   card: {
+    flexShrink: 1,
     marginHorizontal: space.sm,
     overflow: 'hidden',
     borderWidth: 1,
@@ -79,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
+  content: { flexDirection: 'row', flexShrink: 1, minHeight: TAP_SIZE, overflow: 'hidden' },
   focused: { borderColor: colors.accentText },
   note: { borderColor: colors.warningText, backgroundColor: colors.warningSoft },
   noteTitle: { paddingHorizontal: 14, marginBottom: -space.md },

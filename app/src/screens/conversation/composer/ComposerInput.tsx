@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { writingStyleOf } from '../../../lib/writing';
-import { space, TAP_SIZE } from '../../../theme';
+import { space } from '../../../theme';
 import { BareInput } from '../../../ui';
 import type { BareInputProps } from '../../../ui/BareInput';
 
 const IN_BROWSER = Platform.OS === 'web';
-/** A phone's field grows with its text by itself. */
-const GROWING = IN_BROWSER ? ({ fieldSizing: 'content' } as TextStyle) : undefined;
 /** Safari reports the Enter that picks an input method's word by this code alone. */
 const COMPOSING_KEY_CODE = 229;
 
@@ -29,19 +27,12 @@ export function ComposerInput({
     onSend();
   }
 
-  return (
-    <BareInput
-      {...input}
-      multiline
-      onKeyPress={onKeyPress}
-      style={[styles.input, GROWING, writingStyleOf(input.value)]}
-    />
-  );
+  return <BareInput {...input} multiline onKeyPress={onKeyPress} style={[styles.input, writingStyleOf(input.value)]} />;
 }
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: TAP_SIZE,
+    flex: 1,
     maxHeight: 140,
     paddingHorizontal: 14,
     paddingTop: space.md,

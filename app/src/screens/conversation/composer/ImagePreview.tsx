@@ -24,7 +24,7 @@ export function ImagePreview({ uri, onRemove }: { uri: string; onRemove: () => v
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { alignSelf: 'flex-start', paddingStart: 14, paddingTop: 14, paddingEnd: space.lg },
-  image: { width: 76, height: 76, borderRadius: 14, backgroundColor: colors.inset },
-  remove: { position: 'absolute', top: 0, end: 0 },
+  frame: { alignSelf: 'flex-start', paddingStart: 14, paddingTop: 14, paddingEnd: space.md },
+  image: { width: 64, height: 64, borderRadius: 14, backgroundColor: colors.inset },
+  remove: { position: 'absolute', top: 0, end: -space.sm },
 }));

@@ -57,7 +57,7 @@ export function RewriteBar(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 10, paddingTop: space.xxs, marginBottom: -space.sm },
+  bar: { paddingHorizontal: 10, paddingTop: space.xxs, marginBottom: -space.xxs },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   status: { flex: 1, paddingStart: space.xxs },
 });
