@@ -21,7 +21,7 @@ interface Fixtures {
 
 function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (failure) => errors.push(failure.error().stack ?? String(failure.error())));
-  context.on('console', (line) => line.text().includes('Content Security Policy') && errors.push(line.text()));
+  context.on('console', (line) => /Content Security Policy|'script-src'/.test(line.text()) && errors.push(line.text()));
 }
 
 export const test = base.extend<Fixtures>({
