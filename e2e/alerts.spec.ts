@@ -1,18 +1,6 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { bubble, expect, inboxRow, signIn, test } from './support';
-
-// Headless Chromium shows no notifications and never hides a tab, so the page gets stand-ins for both.
-const STAND_INS = `
-  window.shown = [];
-  window.Notification = class {
-    static permission = 'granted';
-    constructor(title, { body }) { shown.push(Object.assign(this, { title, body })); }
-    close() {}
-  };
-  window.setVisibility = (value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  };`;
+import { recordNotifications } from './support/notifications';
 
 test('Acceptance check 2: inbound message and push', async ({ page, server, gateway }) => {
   const agent = await server.addMember('Ana');
@@ -20,18 +8,16 @@ test('Acceptance check 2: inbound message and push', async ({ page, server, gate
   await agent.call(endpoints.updateConversation, { params, body: { assigneeId: agent.user.id } });
   await agent.call(endpoints.markRead, { params });
   const unread = async () => (await agent.call(endpoints.getConversation, { params })).unreadCount;
-  await page.addInitScript(STAND_INS);
+  const notifications = await recordNotifications(page);
   await signIn(page, server, agent);
   await expect(inboxRow(page, 'Lucía')).toBeVisible();
-  await page.evaluate('setVisibility("hidden")');
+  await notifications.hideTab();
 
   await gateway.write('Lucía', 'Is it in stock?');
-  await expect
-    .poll(() => page.evaluate('shown.map(({ title, body }) => [title, body])'))
-    .toEqual([['Lucía', 'Is it in stock?']]);
+  await expect.poll(notifications.shown).toEqual([['Lucía', 'Is it in stock?']]);
   expect(await unread()).toBe(1);
 
-  await page.evaluate('setVisibility("visible"), shown[0].onclick()');
+  await notifications.tapLatest();
   await expect(bubble(page, 'Is it in stock?')).toBeVisible();
   await expect.poll(unread).toBe(0);
   expect((await agent.call(endpoints.getMe)).pushTokens).toHaveLength(1);

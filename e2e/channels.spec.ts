@@ -1,6 +1,6 @@
 import { ApiClient } from '../server/src/testing/apiClient';
-import { expect, expectAccessible, test } from './support';
-import { button, field, openSetting, shownText } from './support/contacts';
+import { button, expect, expectAccessible, test } from './support';
+import { field, openSetting, shownText } from './support/contacts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

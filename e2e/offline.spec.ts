@@ -2,15 +2,13 @@ import type { Page } from '@playwright/test';
 import { endpoints, WINDOW_CLOSED_NOTICE } from '@live-chat-crm/contract';
 import sharp from 'sharp';
 import { DAY } from '../server/src/clock';
-import { expect, expectAccessible, inboxRow, restartOffline, signIn, test } from './support';
+import { bubble, button, expect, expectAccessible, inboxRow, restartOffline, sendReply, signIn, test } from './support';
 
-const bubble = (page: Page, text: string) => page.getByTestId('message').filter({ hasText: text });
 const banner = (page: Page) => page.getByRole('alert').filter({ hasText: "You're offline" });
-const back = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).click();
+const back = (page: Page) => button(page, 'Back').click();
 
 async function send(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendReply(page, text);
   await expect(bubble(page, text)).toContainText(/sending/i);
 }
 

@@ -1,5 +1,5 @@
-import { expect, expectAccessible, inboxRow, inboxTab, signIn, test } from './support';
-import { addContact, addTag, button, field, openSetting, shownText } from './support/contacts';
+import { button, expect, expectAccessible, inboxRow, inboxTab, signIn, test } from './support';
+import { addContact, addTag, field, openSetting, shownText } from './support/contacts';
 
 test('tags are created, renamed and deleted, and a teammate sees each change', async ({
   page,
@@ -18,7 +18,7 @@ test('tags are created, renamed and deleted, and a teammate sees each change', a
   await button(page, 'New tag').click();
   await field(page, 'Tag name').fill('LEAD ');
   await button(page, 'Create tag').click();
-  await expect(shownText(page, 'A tag with this name already exists')).toBeVisible();
+  await expect(shownText(page, 'There is already a tag "lead"')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Tag name').fill('vip');
   await button(page, 'Create tag').click();

@@ -2,8 +2,8 @@ import { endpoints } from '@live-chat-crm/contract';
 import type { Page } from '@playwright/test';
 import { ApiClient } from '../server/src/testing/apiClient';
 import { PASSWORD } from '../server/src/testing/testServer';
-import { bubble, expect, inboxTab, openConversation, sendReply, signIn } from './support';
-import { button, field } from './support/contacts';
+import { bubble, button, expect, inboxTab, openConversation, sendReply, signIn } from './support';
+import { field } from './support/contacts';
 import { openWidget } from './support/widget';
 import { test as withModel } from './support/withModel';
 

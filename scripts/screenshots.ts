@@ -5,8 +5,8 @@ import { chromium, type Browser, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { inboxRow, inboxTab } from '../e2e/support/app';
 import { LAUNCH_OPTIONS, PHONE } from '../e2e/support/chromium';
-import { button, field } from '../e2e/support/contacts';
-import { bubble, openConversation } from '../e2e/support/conversation';
+import { field } from '../e2e/support/contacts';
+import { bubble, button, openConversation } from '../e2e/support/conversation';
 import { startDemo, type Demo } from '../server/src/demo/demo';
 import { startLlmStandIn } from '../server/src/language/testing/llmStandIn';
 

@@ -23,10 +23,10 @@ export function inboxTab(page: Page, title: 'Mine' | 'Unassigned' | 'All') {
   return page.getByRole('tab', { name: new RegExp(`^${title}(,|$)`) });
 }
 
-/** Starts the app again with no network. A phone has the app's code installed, so that alone still loads. */
+/** Starts the app again with no network, from what its service worker has stored. */
 export async function restartOffline(page: Page, server: TestServer) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
-  await page.route(`${server.url}/app/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.goto(`${server.url}/app/`);
 }
 

@@ -2,8 +2,8 @@ import { endpoints, type BodyInput, type Contact } from '@live-chat-crm/contract
 import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../server/src/testing/testServer';
 import { signIn } from './app';
+import { button } from './conversation';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 /** Covered screens stay in the page, so only what shows counts. */
 export const shownText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
