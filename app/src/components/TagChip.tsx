@@ -12,10 +12,11 @@ interface Props {
   tag: Pick<Tag, 'name' | 'color'>;
   /** Makes it a larger chip that removes the tag when tapped. */
   onRemove?: () => void;
+  disabled?: boolean;
 }
 
 /** The colour is in the dot and the tint, as most tag colours are too pale to read as text. */
-export function TagChip({ tag: { name, color }, onRemove }: Props): ReactElement {
+export function TagChip({ tag: { name, color }, onRemove, disabled }: Props): ReactElement {
   const tint = { backgroundColor: translucent(color, 0.09), borderColor: translucent(color, 0.2) };
   const face = (
     <View style={[styles.chip, onRemove && styles.large, name.length <= SHORT_NAME && styles.whole, tint]}>
@@ -28,7 +29,7 @@ export function TagChip({ tag: { name, color }, onRemove }: Props): ReactElement
   );
   if (!onRemove) return face;
   return (
-    <Tappable label={`Remove tag ${name}`} onPress={onRemove} style={styles.target}>
+    <Tappable label={`Remove tag ${name}`} deliberate disabled={disabled} onPress={onRemove} style={styles.target}>
       {face}
     </Tappable>
   );

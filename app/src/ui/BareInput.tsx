@@ -1,11 +1,14 @@
 import type { ReactElement, Ref } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { usePalette } from '../theme';
 
 export interface BareInputProps extends TextInputProps {
   label: string;
   ref?: Ref<TextInput>;
 }
+
+/** A phone's field grows with its text by itself. */
+const GROWING = Platform.OS === 'web' ? ({ fieldSizing: 'content' } as TextStyle) : undefined;
 
 /** A themed input with no frame of its own. Whatever frames it shows the focus. */
 export function BareInput({ label, style, ...rest }: BareInputProps): ReactElement {
@@ -17,7 +20,7 @@ export function BareInput({ label, style, ...rest }: BareInputProps): ReactEleme
       cursorColor={colors.accentText}
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[styles.input, { color: colors.text }, rest.multiline && GROWING, style]}
     />
   );
 }

@@ -42,7 +42,13 @@ export function Button(props: Props): ReactElement {
   const { fill, border, ink }: Look = LOOKS[variant];
   const small = size === 'small';
   return (
-    <Tappable label={label} onPress={props.onPress} disabled={disabled || busy} aria-busy={busy} style={props.style}>
+    <Tappable
+      label={label}
+      onPress={props.onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.target, props.style]}
+    >
       <View
         style={[
           styles.face,
@@ -63,6 +69,7 @@ export function Button(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,7 @@ interface Props {
   leading?: ReactNode;
   trailingIcon?: LucideIcon;
   disabled?: boolean;
+  deliberate?: boolean;
 }
 
 export function Chip(props: Props): ReactElement {
@@ -30,6 +31,7 @@ export function Chip(props: Props): ReactElement {
       aria-checked={selected}
       onPress={props.onPress}
       disabled={props.disabled}
+      deliberate={props.deliberate}
       style={styles.target}
     >
       <View style={[styles.face, selected && styles.selected]}>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space, type Tone } from '../theme';
@@ -62,8 +63,8 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 /** One of several rows of which one is chosen. */
 export function ChoiceRow({ chosen, ...row }: ListRowProps & { chosen: boolean }): ReactElement {
-  const tick = chosen ? <Icon icon={Check} color="accentText" /> : null;
-  return <ListRow {...row} role="radio" aria-checked={chosen} trailing={tick} />;
+  const mark = <Icon icon={chosen ? CircleCheck : Circle} size={22} color={chosen ? 'accentText' : 'switchOff'} />;
+  return <ListRow {...row} role="radio" aria-checked={chosen} trailing={mark} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export function EmptyView({ icon, tone, title, message, action }: Props): ReactE
       <Text color="secondText" centered style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} variant="soft" pill />}
+      {action && <Button {...action} pill style={styles.action} />}
     </View>
   );
 }
@@ -43,4 +43,5 @@ export function ErrorView({ message, onRetry }: { message: string; onRetry: () =
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
   message: { maxWidth: 320 },
+  action: { marginTop: space.xs },
 });

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -35,6 +35,9 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
   if (needed !== mounted) setMounted(needed);
   if (!needed) return null;
 
+  // That is how people put the keyboard away, and it must not cost them what they typed.
+  const tapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
@@ -43,7 +46,8 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            testID="sheet-backdrop"
+            onPress={tapOutside}
             style={[styles.fill, { minHeight: top + space.xxl }]}
           />
           <Animated.View style={[styles.sheet, { paddingBottom: bottom + space.lg }, slide]}>

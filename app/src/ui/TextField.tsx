@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, space, TAP_SIZE, themedStyles } from '../theme';
 import { BareInput, type BareInputProps } from './BareInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Labelled } from './Labelled';
 
 export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   error?: string;
@@ -17,29 +17,25 @@ export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   hideLabel?: boolean;
   /** `raised` is for a field that sits straight on the page; `inset` for one in a card or sheet. */
   variant?: 'inset' | 'raised';
-  trailing?: ReactNode;
+  /** A `multiline` field that starts one line high. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { error, hint, icon, hideLabel, variant = 'inset', trailing, style, secureTextEntry, ...input } = props;
+  const { error, hint, icon, hideLabel, variant = 'inset', compact, style, secureTextEntry, ...input } = props;
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
-    <View style={[styles.field, style]}>
-      {!hideLabel && (
-        <Text variant="label" color="secondText" aria-hidden>
-          {input.label}
-        </Text>
-      )}
+    <Labelled label={hideLabel ? undefined : input.label} error={error} hint={hint} style={style}>
       <View style={[styles.frame, styles[variant], focused && styles.focused, !!error && styles.invalid]}>
         {icon && <Icon icon={icon} size={18} color={focused ? 'accentText' : 'faintText'} />}
         <BareInput
           {...input}
           aria-invalid={!!error}
           secureTextEntry={secureTextEntry && !revealed}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, input.multiline && !compact && styles.tall]}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
@@ -57,29 +53,12 @@ export function TextField(props: TextFieldProps): ReactElement {
             onPress={() => setRevealed(!revealed)}
           />
         )}
-        {trailing}
       </View>
-      <ErrorText>{error}</ErrorText>
-      {!error && hint ? (
-        <Text variant="hint" color="faintText">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
-export function ErrorText({ children }: { children?: string }): ReactElement | null {
-  if (!children) return null;
-  return (
-    <Text variant="preview" color="dangerText" role="alert" aria-live="polite">
-      {children}
-    </Text>
+    </Labelled>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  field: { gap: space.xs },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -94,5 +73,6 @@ const useStyles = themedStyles((colors) => ({
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.dangerText },
   input: { flex: 1, minHeight: TAP_SIZE, paddingVertical: 11, paddingEnd: space.md },
-  multiline: { minHeight: 84, textAlignVertical: 'top' },
+  multiline: { maxHeight: 280, textAlignVertical: 'top' },
+  tall: { minHeight: 84 },
 }));

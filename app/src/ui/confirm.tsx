@@ -68,10 +68,10 @@ export function ConfirmHost(): ReactElement | null {
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.middle}>
         <View style={styles.dialog}>
           <IconDisc icon={icon} size={56} tone={destructive ? 'danger' : 'accent'} />
-          <Text variant="title" role="heading" centered>
+          <Text variant="title" role="heading" centered style={styles.text}>
             {title}
           </Text>
-          <Text color="secondText" centered>
+          <Text color="secondText" centered style={styles.text}>
             {message}
           </Text>
           <View style={styles.buttons}>
@@ -102,6 +102,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.dialog,
     backgroundColor: colors.card,
   },
+  text: { alignSelf: 'stretch' },
   buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: space.xs },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { radii, space, themedStyles, type Tone } from '../theme';
+import { radii, space, TAP_SIZE, themedStyles, type Tone } from '../theme';
 import type { Action } from './action';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
@@ -29,20 +29,29 @@ function present(content: Content, visibilityTime: number): void {
   Toast.show({ type: 'card', props: content, visibilityTime, onHide: () => (current = undefined) });
 }
 
+function needsReading({ tone, action, detail }: Content): boolean {
+  return tone === 'danger' || Boolean(action ?? detail);
+}
+
 function toastOf(tone: Tone): (title: string, extras?: Extras) => void {
   return (title, extras = {}) => {
-    const needsReading = tone === 'danger' || extras.action || extras.detail;
-    present({ title, tone, ...extras }, needsReading ? READING_MS : GLANCE_MS);
+    const content = { title, tone, ...extras };
+    present(content, needsReading(content) ? READING_MS : GLANCE_MS);
     AccessibilityInfo.announceForAccessibility(title);
   };
 }
 
 export const toast = { success: toastOf('success'), info: toastOf('accent'), error: toastOf('danger') };
 
-function ToastBody({ title, detail, tone, action }: Content): ReactElement {
+/** A brief one fits between the header's buttons, and a longer one goes under them: the next tap is often on Back. */
+function ToastBody(content: Content): ReactElement {
+  const { title, detail, tone, action } = content;
+  const { width } = useWindowDimensions();
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View
+      style={[styles.card, needsReading(content) ? styles.underHeader : { width: width - 2 * (TAP_SIZE + space.xxs) }]}
+    >
       <IconDisc icon={TONE_GLYPHS[tone]} tone={tone} size={28} />
       <View role="alert" style={styles.texts}>
         <Text weight="700">{title}</Text>
@@ -83,7 +92,7 @@ function handOver(): void {
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   useEffect(() => handOver, []);
-  return <Toast config={LAYOUTS} topOffset={top + space.sm} />;
+  return <Toast config={LAYOUTS} topOffset={top + space.xxs} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -91,7 +100,6 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    width: '92%',
     maxWidth: 420,
     paddingHorizontal: 14,
     borderWidth: 1,
@@ -100,5 +108,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  underHeader: { width: '92%', marginTop: 64, borderColor: colors.switchOff },
   texts: { flex: 1, paddingVertical: space.lg },
 }));
