@@ -9,8 +9,17 @@ import {
 import { viewerOf } from '../sync';
 import { useSynced } from './useSynced';
 
+const BY_NAME = new Intl.Collator(undefined, { numeric: true });
+/** Selectors run at every event, and comparing names is slow on a phone. */
+const sortedCopies = new WeakMap<object, unknown>();
+
 function sortedBy<Item>(items: Item[], name: (item: Item) => string): Item[] {
-  return [...items].sort((a, b) => name(a).localeCompare(name(b)));
+  if (!sortedCopies.has(items))
+    sortedCopies.set(
+      items,
+      [...items].sort((a, b) => BY_NAME.compare(name(a), name(b))),
+    );
+  return sortedCopies.get(items) as Item[];
 }
 
 export function useMe(): User {
