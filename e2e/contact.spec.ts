@@ -1,6 +1,6 @@
 import { CONTACT_CHANGED_NOTICE } from '@live-chat-crm/contract';
-import { expect, expectAccessible, restartOffline, signIn, test } from './support';
-import { addContact, addTag, button, field, openContact, readContact, shownText } from './support/contacts';
+import { button, expect, expectAccessible, restartOffline, signIn, test } from './support';
+import { addContact, addTag, field, openContact, readContact, shownText } from './support/contacts';
 
 test('Acceptance check 8: tag and flow management', async ({ page, server, gateway }) => {
   await gateway.write('Lucía', 'Hola');
@@ -37,8 +37,11 @@ test('Acceptance check 9: invalid email', async ({ page, server }) => {
 
   await field(page, 'Email').fill(' Lucia@Example.com ');
   await field(page, 'Phone').fill('+44 (0)20 7946-0958');
+  await field(page, 'Notes').fill('Every line shows\n'.repeat(8));
+  expect(await field(page, 'Notes').evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
   await button(page, 'Save').click();
   await expect(field(page, 'Phone')).toHaveValue('+442079460958');
+  await expect(button(page, 'Call +44 20 7946 0958')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
   expect(await readContact(server, contact)).toMatchObject({ email: 'lucia@example.com', phone: '+442079460958' });
 });
@@ -97,6 +100,9 @@ test('a contact opens offline, and a save tried there keeps the form', async ({ 
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  await (await asked).dismiss();
   await page.context().setOffline(false);
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
@@ -161,6 +167,7 @@ test("an admin merges a duplicate after a preview, and an agent's edit of it car
   await expect(shownText(page, '1 conversation and 0 Smart Flows')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Merge').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
 
   await expect(button(page, 'Remove tag vip')).toBeVisible();
   await expect(button(page, /^Telegram.*Hola$/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { endpoints } from '@live-chat-crm/contract';
-import { expect, expectAccessible, test } from './support';
-import { addTag, button, field, openContact, openSetting, shownText } from './support/contacts';
+import { button, expect, expectAccessible, test } from './support';
+import { addTag, field, openContact, openSetting, shownText } from './support/contacts';
 
 test('an admin builds a flow, and its keyword starts it', async ({ page, server, gateway }) => {
   const tag = await addTag(server, 'pricing');
@@ -16,6 +16,8 @@ test('an admin builds a flow, and its keyword starts it', async ({ page, server,
   await field(page, 'Length of step 2').fill('1,5');
   await button(page, 'Add a tag step').click();
   await button(page, 'Move step 3 up').click();
+  await button(page, 'Remove step 1').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
   await button(page, 'Save').click();
   await expect(shownText(page, 'Choose a tag')).toBeVisible();
   await expectAccessible(page);

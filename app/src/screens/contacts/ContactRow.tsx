@@ -1,4 +1,4 @@
-import type { Contact } from '@live-chat-crm/contract';
+import { spacedPhone, type Contact } from '@live-chat-crm/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -28,7 +28,8 @@ interface Props {
 }
 
 export const ContactRow = memo(function ContactRow({ contact, onPress }: Props): ReactElement {
-  const { name, company, phone, email } = contact;
+  const { name, company, email } = contact;
+  const phone = contact.phone && spacedPhone(contact.phone);
   const styles = useStyles();
   const tags = useTagsById(contact.tagIds);
   const tagged = tags.length > 0 && `tagged ${tags.map((tag) => tag.name).join(', ')}`;
@@ -41,7 +42,7 @@ export const ContactRow = memo(function ContactRow({ contact, onPress }: Props):
     >
       <Avatar name={name} />
       <View style={[styles.grow, styles.texts]}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
           {name}
           {company ? <Text variant="preview" color="faintText">{` · ${company}`}</Text> : null}
         </Text>
@@ -67,6 +68,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   grow: { flex: 1 },
+  // A right-to-left name stays beside its avatar.
+  name: { textAlign: 'left' },
   texts: { gap: space.xxs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -9,7 +9,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { SaveBar } from '../../components/SaveBar';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { useContact, useMe, type OpenContact } from '../../store';
+import { useContact, useMe, useSeesEverything, type OpenContact } from '../../store';
 import {
   Button,
   Card,
@@ -35,15 +35,17 @@ import { MessageButton } from './MessageButton';
 import { TagsCard } from './TagsCard';
 import { useOpenConversation } from './useOpenConversation';
 
-function ConversationsCard({ conversations, loading }: Pick<OpenContact, 'conversations' | 'loading'>): ReactElement {
+function ConversationsCard({ conversations, loading, error }: OpenContact): ReactElement {
   const open = useOpenConversation();
+  const seesEverything = useSeesEverything();
+  const none = `${seesEverything ? 'None yet' : 'None that you can see'}. Tap Message to start one.`;
   return (
     <Card title="Conversations">
       {conversations.length === 0 &&
         (loading ? (
           <Skeleton height={20} />
         ) : (
-          <Text color="faintText">None that you can see. Tap Message to start one.</Text>
+          <Text color="faintText">{error === null ? none : 'Couldn’t load their conversations.'}</Text>
         ))}
       {conversations.map((one) => (
         <ConversationLink key={one.id} conversation={one} onPress={() => open(one.id)} />
@@ -52,12 +54,8 @@ function ConversationsCard({ conversations, loading }: Pick<OpenContact, 'conver
   );
 }
 
-function ContactPage({
-  contact,
-  subscriptions,
-  conversations,
-  loading,
-}: OpenContact & { contact: Contact }): ReactElement {
+function ContactPage(opened: OpenContact & { contact: Contact }): ReactElement {
+  const { contact, subscriptions, conversations, loading } = opened;
   const contactId = contact.id;
   const { navigate } = useNavigation();
   const isAdmin = useMe().role === 'admin';
@@ -87,7 +85,7 @@ function ContactPage({
         <FlowsCard contactId={contactId} subscriptions={subscriptions} loading={loading} />
         <DetailsCard form={editor.form} />
         <CustomFieldsCard form={editor.form} />
-        <ConversationsCard conversations={conversations} loading={loading} />
+        <ConversationsCard {...opened} />
         {isAdmin && (
           <RowGroup>
             <ListRow

@@ -1,12 +1,12 @@
-import type { Contact } from '@live-chat-crm/contract';
+import { spacedPhone, type Contact } from '@live-chat-crm/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
+import { openLink } from '../../components/feedback';
 import { space } from '../../theme';
 import { Avatar, Card, Chip, Text } from '../../ui';
-import { openLink } from '../conversation/feedback';
 
 function mailLink(email: string): string {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
@@ -32,7 +32,12 @@ export function ContactSummary({ contact: { name, company, phone, email }, actio
       {phone || email ? (
         <ChipRow style={styles.reach}>
           {phone ? (
-            <Chip icon={Phone} title={phone} label={`Call ${phone}`} onPress={() => openLink(`tel:${phone}`)} />
+            <Chip
+              icon={Phone}
+              title={spacedPhone(phone)}
+              label={`Call ${spacedPhone(phone)}`}
+              onPress={() => openLink(`tel:${phone}`)}
+            />
           ) : null}
           {email ? (
             <Chip icon={Mail} title={email} label={`Write to ${email}`} onPress={() => openLink(mailLink(email))} />

@@ -6,6 +6,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { ShowMore } from '../../components/ShowMore';
+import { useFirstFew } from '../../hooks/useFirstFew';
 import { useTags } from '../../store';
 import { space } from '../../theme';
 import { Chip, EmptyView, Header, IconButton, Screen, SearchField } from '../../ui';
@@ -15,6 +17,7 @@ import { ContactRows } from './ContactRows';
 export function ContactsTab(): ReactElement {
   const { navigate } = useNavigation();
   const tags = useTags();
+  const filters = useFirstFew(tags);
   const [search, setSearch] = useState('');
   const [chosenTagId, setChosenTagId] = useState<string>();
   // A teammate may delete the chosen tag.
@@ -67,7 +70,7 @@ export function ContactsTab(): ReactElement {
           style={styles.filters}
           contentContainerStyle={styles.chips}
         >
-          {tags.map(({ id, name, color }) => (
+          {filters.shown.map(({ id, name, color }) => (
             <Chip
               key={id}
               title={name}
@@ -77,6 +80,7 @@ export function ContactsTab(): ReactElement {
               onPress={() => setChosenTagId(id === tagId ? undefined : id)}
             />
           ))}
+          <ShowMore list={filters} noun="tag" />
         </ScrollView>
       )}
       <OfflineBanner />

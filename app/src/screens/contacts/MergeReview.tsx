@@ -1,4 +1,5 @@
 import { endpoints, type Contact } from '@live-chat-crm/contract';
+import Merge from 'lucide-react-native/icons/merge';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { explain } from '../../api';
@@ -9,7 +10,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { counted } from '../../lib/counted';
 import { call, useFetched, useTagsById } from '../../store';
 import { space } from '../../theme';
-import { Badge, Card, ErrorView, FormScroll, Notice, SkeletonRows, Text, toast } from '../../ui';
+import { Badge, Card, confirm, ErrorView, FormScroll, Notice, SkeletonRows, Text, toast } from '../../ui';
 import { fieldLabel, storedFields } from './form/contactEdits';
 
 interface Props {
@@ -32,6 +33,8 @@ export function MergeReview({ target, source, onCancel, onMerged }: Props): Reac
     return error === null ? <SkeletonRows count={3} /> : <ErrorView message={explain(error)} onRetry={reload} />;
 
   async function merge(): Promise<void> {
+    const message = "This can't be undone.";
+    if (!(await confirm({ title: 'Merge these contacts?', message, confirmTitle: 'Merge', icon: Merge }))) return;
     await call(endpoints.mergeContacts, { params: { id }, body: { sourceId } });
     toast.success('Contacts merged');
     onMerged();
@@ -42,9 +45,7 @@ export function MergeReview({ target, source, onCancel, onMerged }: Props): Reac
   return (
     <>
       <FormScroll>
-        <Notice
-          message={`“${source.name}” becomes part of “${target.name}”. Nothing is lost, but it can't be undone.`}
-        />
+        <Notice tone="accent" message={`“${source.name}” becomes part of “${target.name}”. Nothing is lost.`} />
         <Card title="After the merge">
           <Text color="secondText">
             {counted(data.conversationCount, 'conversation')} and {counted(data.subscriptionCount, 'Smart Flow')}

@@ -1,4 +1,4 @@
-import { endpoints, type Channel, type Contact, type Conversation } from '@live-chat-crm/contract';
+import { endpoints, spacedPhone, type Channel, type Contact, type Conversation } from '@live-chat-crm/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
@@ -43,7 +43,7 @@ function WaysToReach({ contact, conversations, onOpen }: Props & { onOpen: (id: 
             <ListRow
               key={channel.id}
               title={channel.label}
-              hint={channel.type === 'sms' && phone ? `Text ${phone}` : undefined}
+              hint={channel.type === 'sms' && phone ? `Text ${spacedPhone(phone)}` : undefined}
               leading={<ChannelDisc type={channel.type} size={36} />}
               disabled={busy}
               onPress={() => attempt(() => start(channel))}

@@ -65,7 +65,9 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
         <View style={[styles.line, styles.channel]}>
           {channelType && <ChannelDisc type={channelType} size={18} />}
           <Text variant="hint" color="faintText">
-            {channelType ? CHANNEL_NAMES[channelType] : !finished && (hasSent ? 'Teammate’s chat' : 'Latest channel')}
+            {channelType
+              ? CHANNEL_NAMES[channelType]
+              : !finished && (hasSent ? 'In a teammate’s chat' : 'Goes to their latest chat')}
           </Text>
         </View>
         {finished && flow?.active && (

@@ -1,12 +1,13 @@
-import { endpoints, matchesSearch, type Contact } from '@live-chat-crm/contract';
+import { matchesSearch, type Contact } from '@live-chat-crm/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import TagGlyph from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
-import { explain } from '../../api';
 import { ChipRow } from '../../components/ChipRow';
+import { ShowMore } from '../../components/ShowMore';
 import { TagChip } from '../../components/TagChip';
-import { call, tagNamed, useTags } from '../../store';
-import { Button, Card, Chip, TextField, toast } from '../../ui';
+import { useFirstFew } from '../../hooks/useFirstFew';
+import { tagNamed, useTags } from '../../store';
+import { Button, Card, Chip, TextField } from '../../ui';
 import { ColorChoice, ColorDot, leastUsedColor } from '../tags/TagColors';
 import { useTagEntry } from './useTagEntry';
 
@@ -21,23 +22,20 @@ export function TagsCard({ contact }: { contact: Contact }): ReactElement {
   const name = entry.text.trim();
   const exact = tagNamed(tags, name);
   const applied = tags.filter(({ id }) => contact.tagIds.includes(id));
-  const suggestions = tags
-    .filter((tag) => !applied.includes(tag) && matchesSearch(name, [tag.name]))
-    .sort((a, b) => Number(b === exact) - Number(a === exact))
-    .slice(0, SUGGESTIONS);
-
-  function remove(tagId: string): void {
-    call(endpoints.untagContact, { params: { id: contact.id, tagId } }).catch((error: unknown) =>
-      toast.error(explain(error)),
-    );
-  }
+  const isNew = name !== '' && !exact;
+  const suggestions = useFirstFew(
+    tags
+      .filter((tag) => !applied.includes(tag) && matchesSearch(name, [tag.name]))
+      .sort((a, b) => Number(b === exact) - Number(a === exact)),
+    SUGGESTIONS,
+  );
 
   return (
     <Card title="Tags">
       {applied.length > 0 && (
         <ChipRow>
           {applied.map((tag) => (
-            <TagChip key={tag.id} tag={tag} onRemove={() => remove(tag.id)} />
+            <TagChip key={tag.id} tag={tag} disabled={entry.isPending(tag.name)} onRemove={() => entry.remove(tag)} />
           ))}
         </ChipRow>
       )}
@@ -57,34 +55,36 @@ export function TagsCard({ contact }: { contact: Contact }): ReactElement {
           if (name === '') setChosenColor(undefined);
           entry.setText(text);
         }}
-        onSubmitEditing={() => entry.add(name, color)}
+        onSubmitEditing={() => entry.addTyped(color)}
       />
-      {suggestions.length > 0 && (
+      {(isNew || suggestions.shown.length > 0) && (
         <ChipRow>
-          {suggestions.map((tag) => (
+          {suggestions.shown.map((tag) => (
             <Chip
               key={tag.id}
               title={tag.name}
               label={`Add tag ${tag.name}`}
               leading={<ColorDot color={tag.color} />}
               trailingIcon={Plus}
-              onPress={() => entry.add(tag.name, tag.color)}
+              deliberate
+              disabled={entry.isPending(tag.name)}
+              onPress={() => entry.add(tag)}
             />
           ))}
+          <ShowMore list={suggestions} noun="tag" />
+          {isNew && (
+            <Button
+              title={`Create “${name}”`}
+              icon={Plus}
+              variant="soft"
+              size="small"
+              busy={entry.isPending(name)}
+              onPress={() => entry.addTyped(color)}
+            />
+          )}
         </ChipRow>
       )}
-      {name !== '' && !exact && (
-        <>
-          <ColorChoice value={color} onChange={setChosenColor} />
-          <Button
-            title={`Create “${name}”`}
-            icon={Plus}
-            variant="soft"
-            busy={entry.busy}
-            onPress={() => entry.add(name, color)}
-          />
-        </>
-      )}
+      {isNew && <ColorChoice value={color} onChange={setChosenColor} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { endpoints, type FlowSubscription, type SmartFlow } from '@live-chat-crm/contract';
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
-import { press } from '../../testing/byLabel';
+import { press, type } from '../../testing/byLabel';
 import { FakeContact } from '../../testing/fakeContact';
 import { renderScreens } from '../../testing/render';
 import { signInToFake } from '../../testing/signedIn';
@@ -68,4 +68,15 @@ test('the picker lists active flows, ticks the subscribed one, and returns after
   expect(screen.getByText('“Onboarding says hi”')).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute()?.name).toBe('Contact');
   expect(server.requestsTo(endpoints.subscribe).map(({ body }) => body)).toEqual([{ flowId: 'Onboarding' }]);
+});
+
+test('a long picker can be searched, and shows which flow is starting while the server is slow', async () => {
+  const server = await signInToFake({ flows: [...'ABCDEFG', 'Résumé'].map((name) => flow(name)) });
+  new FakeContact(server);
+  server.on(endpoints.subscribe, () => new Promise(() => {}));
+  renderScreens({ FlowPicker: FlowPickerScreen }, { contactId: 'contact' });
+  await type('Search flows', ' resume');
+  expect(screen.getAllByLabelText(/^Subscribe to/)).toHaveLength(1);
+  await press('Subscribe to Résumé');
+  expect(screen.getByText('Starting…')).toBeOnTheScreen();
 });

@@ -15,18 +15,26 @@ interface Props {
   flow: SmartFlow;
   label: string;
   badge?: ReactNode;
+  disabled?: boolean;
   onPress: () => void;
 }
 
 /** A flow with its description and first steps. */
-export function FlowCard({ flow, label, badge, onPress }: Props): ReactElement {
+export function FlowCard({ flow, label, badge, disabled, onPress }: Props): ReactElement {
   const styles = useStyles();
   const tags = useTags();
   const preview = flow.steps.slice(0, PREVIEW_STEPS);
   const rest = flow.steps.length - preview.length;
   const hint = [flow.description, ...preview.map((step) => stepText(step, tags))].filter(Boolean).join('. ');
   return (
-    <Tappable label={label} accessibilityHint={hint} onPress={onPress} style={styles.card}>
+    <Tappable
+      label={label}
+      accessibilityHint={hint}
+      deliberate
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.card}
+    >
       <View style={styles.top}>
         <IconDisc icon={Workflow} tone={flow.active ? 'accent' : 'neutral'} />
         <View style={styles.texts}>

@@ -3,6 +3,7 @@ import { endpoints, type SmartFlow } from '@live-chat-crm/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { SaveBar } from '../../components/SaveBar';
 import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFinish } from '../../hooks/useFinish';
@@ -98,7 +99,7 @@ function FlowForm({ flow }: { flow?: SmartFlow }): ReactElement {
           />
         </Card>
         <Behaviour control={control} />
-        <StepsEditor control={control} />
+        <StepsEditor control={control} getValues={form.getValues} />
       </FormScroll>
       <SaveBar {...submission} problem={submission.problem ?? stepProblem} onCancel={() => navigation.goBack()} />
     </>
@@ -111,6 +112,7 @@ export function FlowEditorScreen({ route }: ScreenProps<'FlowEditor'>): ReactEle
   return (
     <Screen>
       <Header title={flowId ? 'Edit flow' : 'New flow'} />
+      <OfflineBanner />
       {flowId && !flow ? <SkeletonRows count={3} /> : <FlowForm key={flowId} flow={flow} />}
     </Screen>
   );

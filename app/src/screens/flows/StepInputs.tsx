@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ChipRow } from '../../components/ChipRow';
+import { ShowMore } from '../../components/ShowMore';
+import { useFirstFew } from '../../hooks/useFirstFew';
 import { useTags } from '../../store';
 import { Chip, ErrorText, FormField, SegmentedTabs, Text, type Segment } from '../../ui';
 import { ColorDot } from '../tags/TagColors';
@@ -11,6 +13,8 @@ interface Props {
   control: FlowControl;
   index: number;
 }
+
+const TAGS_AT_FIRST = 8;
 
 const UNITS: Segment<WaitUnit>[] = [
   { value: 'second', title: 'Secs' },
@@ -57,6 +61,12 @@ function WaitInput({ control, index }: Props): ReactElement {
 function TagInput({ control, index }: Props): ReactElement {
   const tags = useTags();
   const { field, fieldState } = useController({ control, name: `steps.${index}.tagId` });
+  // The step's own tag leads, so it is in sight. A new choice stays where it was tapped.
+  const [savedId] = useState(field.value);
+  const choices = useFirstFew(
+    [...tags].sort((a, b) => Number(b.id === savedId) - Number(a.id === savedId)),
+    TAGS_AT_FIRST,
+  );
   const wasDeleted = field.value !== '' && !tags.some(({ id }) => id === field.value);
   return (
     <>
@@ -64,7 +74,7 @@ function TagInput({ control, index }: Props): ReactElement {
         <Text color="faintText">There are no tags yet. Create one in Settings, under Tags.</Text>
       ) : (
         <ChipRow role="radiogroup" aria-label={`Tag of step ${index + 1}`}>
-          {tags.map(({ id, name, color }) => (
+          {choices.shown.map(({ id, name, color }) => (
             <Chip
               key={id}
               role="radio"
@@ -74,6 +84,7 @@ function TagInput({ control, index }: Props): ReactElement {
               onPress={() => field.onChange(id)}
             />
           ))}
+          <ShowMore list={choices} noun="tag" />
         </ChipRow>
       )}
       {wasDeleted && <Text color="warningText">Its tag was deleted, so this step is skipped.</Text>}

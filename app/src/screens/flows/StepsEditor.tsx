@@ -4,12 +4,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, type UseFormGetValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { space } from '../../theme';
-import { Button, Card, IconButton, Text } from '../../ui';
-import { blankStep, type FlowControl } from './flowForm';
+import { Button, Card, confirm, IconButton, Text } from '../../ui';
+import { blankStep, type FlowControl, type FlowValues } from './flowForm';
 import { STEP_INPUTS } from './StepInputs';
 
 const STEP_TITLES = { send: 'Send', wait: 'Wait', tag: 'Tag' } as const;
@@ -18,8 +18,24 @@ const PLACEHOLDER_HELP =
   'In a message, {{name}}, {{company}} or a custom field such as {{Plan}} becomes the contact’s own. ' +
   'Text after a bar stands in when they have none: {{name|there}}.';
 
-export function StepsEditor({ control }: { control: FlowControl }): ReactElement {
+interface Props {
+  control: FlowControl;
+  getValues: UseFormGetValues<FlowValues>;
+}
+
+export function StepsEditor({ control, getValues }: Props): ReactElement {
   const { fields, append, remove, move } = useFieldArray({ control, name: 'steps' });
+
+  async function askToRemove(index: number): Promise<void> {
+    const question = {
+      title: `Remove step ${index + 1}?`,
+      message: 'Its message goes with it.',
+      confirmTitle: 'Remove',
+    };
+    const hasText = getValues(`steps.${index}.text`).trim() !== '';
+    if (!hasText || (await confirm({ ...question, destructive: true, icon: Trash2 }))) remove(index);
+  }
+
   return (
     <>
       {fields.map(({ id, type }, index) => {
@@ -39,7 +55,7 @@ export function StepsEditor({ control }: { control: FlowControl }): ReactElement
               disabled={index === fields.length - 1}
               onPress={() => move(index, index + 1)}
             />
-            <IconButton icon={Trash2} label={`Remove ${step}`} onPress={() => remove(index)} />
+            <IconButton icon={Trash2} label={`Remove ${step}`} deliberate onPress={() => void askToRemove(index)} />
           </View>
         );
         return (

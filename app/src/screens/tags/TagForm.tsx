@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, tagBody, type Tag } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { hasStatus } from '../../api';
 import { useSubmit } from '../../hooks/useSubmit';
 import { call, useTags } from '../../store';
 import { Button, ErrorText, FormField } from '../../ui';
@@ -16,13 +15,8 @@ export function TagForm({ tag, onSaved }: { tag?: Tag; onSaved: () => void }): R
     defaultValues: { name: tag?.name ?? '', color: tag?.color ?? leastUsedColor(tags) },
   });
   const { submit, busy, problem } = useSubmit(form, async (body) => {
-    try {
-      await (tag ? call(endpoints.updateTag, { params: { id: tag.id }, body }) : call(endpoints.createTag, { body }));
-      onSaved();
-    } catch (error) {
-      if (!hasStatus(error, 409)) throw error;
-      form.setError('name', { message: 'A tag with this name already exists' }, { shouldFocus: true });
-    }
+    await (tag ? call(endpoints.updateTag, { params: { id: tag.id }, body }) : call(endpoints.createTag, { body }));
+    onSaved();
   });
 
   return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
+import { leadsTo } from '../../../components/returnKey';
 import { call, useFetched } from '../../../store';
 import { space } from '../../../theme';
 import { Button, Card, Chip, FormField, IconButton, Text } from '../../../ui';
@@ -13,6 +14,8 @@ import { customRow, type ContactForm } from './contactForm';
 const SUGGESTIONS = 5;
 /** The narrowest screen, in units of its text size, that fits a name beside its value. */
 const SIDE_BY_SIDE_FROM = 360;
+/** The most letters that read well in half a row. */
+const HALF_ROW = { name: 12, value: 30 };
 
 const readFieldNames = async (): Promise<string[]> => (await call(endpoints.listFieldNames)).items;
 
@@ -21,7 +24,7 @@ export function CustomFieldsCard({ form }: { form: ContactForm }): ReactElement 
   const { fields, append, remove } = useFieldArray({ control, name: 'customFields' });
   const rows = useWatch({ control, name: 'customFields' });
   const { width, fontScale } = useWindowDimensions();
-  const sideBySide = width / fontScale >= SIDE_BY_SIDE_FROM;
+  const isWide = width / fontScale >= SIDE_BY_SIDE_FROM;
   const hasRoom = fields.length < CONTACT_LIMITS.customFields;
 
   const known = useFetched(readFieldNames).data ?? [];
@@ -47,7 +50,9 @@ export function CustomFieldsCard({ form }: { form: ContactForm }): ReactElement 
   return (
     <Card title="Custom fields" action={addButton}>
       {fields.length === 0 && <Text color="faintText">Anything else worth keeping, such as a plan or a budget.</Text>}
-      {fields.map(({ rowId }, index) => {
+      {fields.map(({ rowId, name, value }, index) => {
+        // `fields` does not follow typing, so a row keeps its shape meanwhile.
+        const sideBySide = isWide && name.length <= HALF_ROW.name && value.length <= HALF_ROW.value;
         const title = rows[index]?.name.trim() || `field ${index + 1}`;
         return (
           <View key={rowId} style={styles.row}>
@@ -58,9 +63,7 @@ export function CustomFieldsCard({ form }: { form: ContactForm }): ReactElement 
                 label={`Name of field ${index + 1}`}
                 placeholder="Field"
                 hideLabel
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus(`customFields.${index}.value`)}
+                {...leadsTo(form, `customFields.${index}.value`)}
                 style={sideBySide && styles.name}
               />
               <FormField
@@ -69,6 +72,8 @@ export function CustomFieldsCard({ form }: { form: ContactForm }): ReactElement 
                 label={`Value of ${title}`}
                 placeholder="Value"
                 hideLabel
+                multiline
+                compact
                 style={sideBySide && styles.value}
               />
             </View>

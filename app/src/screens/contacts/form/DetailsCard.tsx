@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { leadsTo } from '../../../components/returnKey';
 import { Card, FormField } from '../../../ui';
 import { DETAIL_LABELS, type ContactForm, type Detail } from './contactForm';
 
@@ -6,21 +7,24 @@ export function DetailsCard({ form, autoFocus }: { form: ContactForm; autoFocus?
   const { control } = form;
   // The device's autofill knows the agent, not the customer.
   const field = (name: Detail) => ({ control, name, label: DETAIL_LABELS[name], autoComplete: 'off' }) as const;
-  const leadsTo = (next: Detail) =>
-    ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(next) }) as const;
   return (
     <Card title="Details">
-      <FormField {...field('name')} {...leadsTo('email')} autoFocus={autoFocus} autoCapitalize="words" />
+      <FormField {...field('name')} {...leadsTo(form, 'email')} autoFocus={autoFocus} autoCapitalize="words" />
       <FormField
         {...field('email')}
-        {...leadsTo('phone')}
+        {...leadsTo(form, 'phone')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
-        placeholder="name@example.com"
+        placeholder="Add an email address"
       />
-      <FormField {...field('phone')} {...leadsTo('company')} inputMode="tel" placeholder="+ country code and number" />
-      <FormField {...field('company')} {...leadsTo('notes')} autoCapitalize="words" />
+      <FormField
+        {...field('phone')}
+        {...leadsTo(form, 'company')}
+        inputMode="tel"
+        placeholder="Add a number, with country code"
+      />
+      <FormField {...field('company')} {...leadsTo(form, 'notes')} autoCapitalize="words" placeholder="Add a company" />
       <FormField {...field('notes')} multiline placeholder="Only your team sees these" />
     </Card>
   );
