@@ -17,6 +17,7 @@ test('sign-in names each refusal, then opens the link that led to it', async ({ 
   await page.goto(`${server.url}/app/settings`);
   await attempt('admin@example.com', 'not the password');
   await expect(page.getByText('Wrong email or password')).toBeVisible();
+  await expect(page.getByText('no workspace yet')).toBeHidden();
   await expectAccessible(page);
   await attempt('ben@example.com', PASSWORD);
   await expect(page.getByText('Ask your admin for an invite')).toBeVisible();
@@ -32,6 +33,8 @@ test.describe('on a first run', () => {
   test.use({ serverOptions: { skipSetup: true } });
 
   test('the set-up link creates the workspace, and the app then starts offline', async ({ page, server, context }) => {
+    await page.goto(`${server.url}/app/`);
+    await expect(page.getByText('This server has no workspace yet')).toBeVisible();
     await page.goto(`${server.url}/app/setup?code=${server.running.setupCode}`);
     await field(page, 'Workspace name').fill('Acme');
     await field(page, 'Your name').fill('Ada');

@@ -2,6 +2,7 @@ import { CHANNEL_NAMES, endpoints, type Channel, type ChannelType, type Transpor
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { explain } from '../../api';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/routes';
 import { call, useChannel, useFetched } from '../../store';
@@ -77,6 +78,7 @@ export function ChannelEditorScreen({ route }: ScreenProps<'ChannelEditor'>): Re
       <Header
         title={channelId ? (channel ? CHANNEL_NAMES[channel.type] : 'Channel') : `Connect ${CHANNEL_NAMES[type]}`}
       />
+      <OfflineBanner />
       {content}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useFinish } from '../../hooks/useFinish';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { call } from '../../store';
-import { Card, ChoiceRow, FormField, FormScroll, RowGroup } from '../../ui';
+import { Card, ChoiceRow, FormField, FormScroll, RowGroup, toast } from '../../ui';
 import { channelFormSchema, channelValues } from './channelForm';
 import { announceStatus } from './ChannelStatus';
 import { SettingInput } from './SettingInput';
@@ -45,7 +45,8 @@ export function ChannelForm({ type, transports, channel, above, below }: Props):
       const created = await call(endpoints.createChannel, {
         body: { type, transport: transport.name, label, settings },
       });
-      announceStatus(created, 'Channel connected');
+      // A failed check heads the page that opens next.
+      if (created.lastError === null) toast.success('Channel connected');
       return finish(() => navigation.replace('ChannelEditor', { channelId: created.id }));
     }
     // Sending settings makes the channel connect again, which a new name does not call for.

@@ -1,9 +1,10 @@
 import type { SettingField } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
 import { space } from '../../theme';
-import { ErrorText, FormField, SegmentedTabs, SwitchRow, Text } from '../../ui';
+import { Chip, FormField, Labelled, SwitchRow } from '../../ui';
 import type { ChannelControl } from './channelForm';
 
 interface Props {
@@ -37,30 +38,24 @@ export function SettingInput({ control, setting, keepsSecrets }: Props): ReactEl
     );
   }
   if (kind === 'choice') {
-    const segments = choices.map(({ value, label: title }) => ({ value, title }));
     return (
       <Controller
         control={control}
         name={name}
         render={({ field, fieldState }) => (
-          <View style={styles.choice}>
-            <Text variant="label" color="secondText" aria-hidden>
-              {label}
-            </Text>
-            <SegmentedTabs
-              role="radio"
-              label={label}
-              segments={segments}
-              value={String(field.value)}
-              onChange={field.onChange}
-            />
-            <ErrorText>{fieldState.error?.message}</ErrorText>
-            {hint ? (
-              <Text variant="hint" color="faintText">
-                {hint}
-              </Text>
-            ) : null}
-          </View>
+          <Labelled label={label} error={fieldState.error?.message} hint={hint}>
+            <ChipRow role="radiogroup" aria-label={label}>
+              {choices.map(({ value, label: title }) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  title={title}
+                  selected={value === field.value}
+                  onPress={() => field.onChange(value)}
+                />
+              ))}
+            </ChipRow>
+          </Labelled>
         )}
       />
     );
@@ -86,5 +81,4 @@ export function SettingInput({ control, setting, keepsSecrets }: Props): ReactEl
 
 const styles = StyleSheet.create({
   flush: { paddingHorizontal: 0, paddingVertical: space.xxs },
-  choice: { gap: space.xs },
 });

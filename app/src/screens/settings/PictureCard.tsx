@@ -1,38 +1,34 @@
 import { endpoints } from '@live-chat-crm/contract';
 import ImageUp from 'lucide-react-native/icons/image-up';
-import { useTransition, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { explain } from '../../api';
 import { chooseImage } from '../../components/chooseImage';
 import { UserAvatar } from '../../components/UserAvatar';
+import { useAttempt } from '../../hooks/useAttempt';
 import type { PickedImage } from '../../native/images';
 import { asUploadFile } from '../../native/uploadFile';
 import { call, useMe } from '../../store';
 import { space } from '../../theme';
-import { Button, Card, Text, toast } from '../../ui';
+import { Button, Card, Text } from '../../ui';
 
 async function savePicture(image: PickedImage | null): Promise<void> {
-  try {
-    const upload = image && (await call(endpoints.uploadImage, { file: await asUploadFile(image) }));
-    await call(endpoints.updateMe, { body: { avatarId: upload?.id ?? null } });
-  } catch (error) {
-    toast.error(explain(error));
-  }
+  const upload = image && (await call(endpoints.uploadImage, { file: await asUploadFile(image) }));
+  await call(endpoints.updateMe, { body: { avatarId: upload?.id ?? null } });
 }
 
 export function PictureCard(): ReactElement {
   const me = useMe();
-  const [busy, startSaving] = useTransition();
+  const { attempt, busy } = useAttempt();
 
   async function choose(): Promise<void> {
     const image = await chooseImage('library', { square: true, longestSide: 1024 });
-    if (image) startSaving(() => savePicture(image));
+    if (image) attempt(() => savePicture(image));
   }
 
   return (
     <Card style={styles.card}>
       <UserAvatar user={me} size={72} />
-      <View>
+      <View style={styles.texts}>
         <Text variant="title" centered>
           {me.displayName}
         </Text>
@@ -55,7 +51,7 @@ export function PictureCard(): ReactElement {
             variant="plain"
             size="small"
             disabled={busy}
-            onPress={() => startSaving(() => savePicture(null))}
+            onPress={() => attempt(() => savePicture(null))}
           />
         ) : null}
       </View>
@@ -65,5 +61,6 @@ export function PictureCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: space.sm },
+  texts: { alignSelf: 'stretch' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
 });

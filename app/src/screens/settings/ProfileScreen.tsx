@@ -3,6 +3,7 @@ import { changePasswordBody, endpoints, profileBody } from '@live-chat-crm/contr
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { NAME_INPUT, NEW_PASSWORD_INPUT, PASSWORD_INPUT } from '../../components/accountFields';
+import { leadsTo } from '../../components/returnKey';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { call, useMe } from '../../store';
@@ -49,8 +50,7 @@ function PasswordCard(): ReactElement {
         control={form.control}
         name="currentPassword"
         label="Current password"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormField
         {...NEW_PASSWORD_INPUT}

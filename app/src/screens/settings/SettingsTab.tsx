@@ -5,6 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useChannels, useMe, useWorkspace } from '../../store';
 import { Badge, FormScroll, Header, ListRow, RowGroup, Screen } from '../../ui';
@@ -23,6 +24,7 @@ export function SettingsTab(): ReactElement {
   return (
     <Screen>
       <Header large title="Settings" />
+      <OfflineBanner />
       <FormScroll>
         {isAdmin && <SuspendedFlowsNotice />}
         <RowGroup>

@@ -3,25 +3,13 @@ import { endpoints, workspaceBody, type Workspace } from '@live-chat-crm/contrac
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SaveBar } from '../../components/SaveBar';
 import { useInstantSetting } from '../../hooks/useInstantSetting';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { call, useWorkspace } from '../../store';
-import {
-  BottomBar,
-  Button,
-  Card,
-  ErrorText,
-  FormField,
-  FormScroll,
-  Header,
-  RowGroup,
-  Screen,
-  SkeletonRows,
-  SwitchRow,
-  toast,
-} from '../../ui';
+import { Card, FormField, FormScroll, Header, RowGroup, Screen, SkeletonRows, SwitchRow, toast } from '../../ui';
 import { SuspendedFlowsNotice } from './SuspendedFlowsNotice';
 
 const schema = workspaceBody.pick({ name: true, businessDescription: true });
@@ -30,7 +18,7 @@ function WorkspaceForm({ workspace }: { workspace: Workspace }): ReactElement {
   const { name, businessDescription } = workspace;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { name, businessDescription } });
   const { isDirty } = form.formState;
-  const { submit, busy, problem } = useSubmit(form, async (body) => {
+  const submission = useSubmit(form, async (body) => {
     await call(endpoints.updateWorkspace, { body });
     form.reset(body);
     toast.success('Workspace saved');
@@ -53,26 +41,19 @@ function WorkspaceForm({ workspace }: { workspace: Workspace }): ReactElement {
             placeholder="What you sell, opening hours, delivery and returns"
             hint="AI drafts may tell customers what you write here."
             multiline
-            numberOfLines={6}
           />
-          <ErrorText>{problem}</ErrorText>
         </Card>
         <RowGroup title="Visibility">
           <SwitchRow
             icon={Eye}
             title="Agents see all chats"
-            hint={seeAll ? "Their teammates' chats too" : 'Now only their own and the unassigned'}
+            hint={seeAll ? "Their teammates' chats too" : 'Only their own and unassigned ones'}
             value={seeAll}
             onChange={setSeeAll}
           />
         </RowGroup>
       </FormScroll>
-      {isDirty && (
-        <BottomBar>
-          <Button title="Cancel" variant="secondary" style={styles.half} onPress={() => form.reset()} />
-          <Button title="Save" busy={busy} style={styles.half} onPress={submit} />
-        </BottomBar>
-      )}
+      {isDirty && <SaveBar {...submission} onCancel={() => form.reset()} />}
     </>
   );
 }
@@ -82,9 +63,8 @@ export function WorkspaceScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Workspace" />
+      <OfflineBanner />
       {workspace ? <WorkspaceForm workspace={workspace} /> : <SkeletonRows count={2} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { loginBody } from '@live-chat-crm/contract';
-import type { ReactElement } from 'react';
+import { endpoints, loginBody } from '@live-chat-crm/contract';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { explain, hasStatus, NO_CONNECTION } from '../../api';
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/accountFields';
+import { leadsTo, submits } from '../../components/returnKey';
 import { useSubmit } from '../../hooks/useSubmit';
-import { signIn, useSession } from '../../store';
+import { call, signIn, useSession } from '../../store';
+import { ignoreFailure } from '../../sync';
 import { Button, ErrorText, FormField, Notice, Text } from '../../ui';
 import { AuthPage } from './AuthPage';
 import { hostOf } from './serverAddress';
@@ -17,6 +19,15 @@ function explainSignIn(error: unknown): string {
   return hasStatus(error, 502, 503, 504) ? NO_CONNECTION : explain(error);
 }
 
+/** False too while the server cannot be reached, which a sign-in then reports. */
+function useAwaitsSetup(): boolean {
+  const [awaitsSetup, setAwaitsSetup] = useState(false);
+  useEffect(() => {
+    call(endpoints.health).then((reply) => setAwaitsSetup(reply.awaitsSetup === true), ignoreFailure);
+  }, []);
+  return awaitsSetup;
+}
+
 interface Props {
   serverUrl: string;
   onChangeServer?: () => void;
@@ -24,6 +35,7 @@ interface Props {
 
 export function CredentialsForm({ serverUrl, onChangeServer }: Props): ReactElement {
   const expiredEmail = useSession((state) => state.expiredEmail);
+  const awaitsSetup = useAwaitsSetup();
   const form = useForm({
     resolver: zodResolver(loginBody),
     defaultValues: { email: expiredEmail ?? '', password: '' },
@@ -33,15 +45,15 @@ export function CredentialsForm({ serverUrl, onChangeServer }: Props): ReactElem
 
   return (
     <AuthPage title="Welcome back" hint="Sign in to answer your customers.">
+      {awaitsSetup && (
+        <Notice
+          tone="accent"
+          message="This server has no workspace yet. Open the set-up link that it printed when it started."
+        />
+      )}
       {expiredEmail ? <Notice tone="accent" message="You were signed out. Sign in again to carry on." /> : null}
-      <FormField
-        {...field}
-        {...EMAIL_INPUT}
-        name="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField {...field} {...PASSWORD_INPUT} name="password" enterKeyHint="go" onSubmitEditing={submit} />
+      <FormField {...field} {...EMAIL_INPUT} name="email" {...leadsTo(form, 'password')} />
+      <FormField {...field} {...PASSWORD_INPUT} name="password" {...submits({ submit })} />
       <ErrorText>{problem}</ErrorText>
       <Button title="Sign in" size="large" busy={busy} onPress={submit} />
       <Text variant="preview" color="secondText" centered>

@@ -3,6 +3,7 @@ import { acceptInviteBody, endpoints } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { NAME_INPUT, NEW_PASSWORD_INPUT } from '../../components/accountFields';
+import { leadsTo, submits } from '../../components/returnKey';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormField } from '../../ui';
@@ -29,20 +30,8 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactElement {
       submitTitle="Join"
       submission={submission}
     >
-      <FormField
-        {...field}
-        {...NAME_INPUT}
-        name="displayName"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        {...field}
-        {...NEW_PASSWORD_INPUT}
-        name="password"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-      />
+      <FormField {...field} {...NAME_INPUT} name="displayName" {...leadsTo(form, 'password')} />
+      <FormField {...field} {...NEW_PASSWORD_INPUT} name="password" {...submits(submission)} />
     </LinkPage>
   );
 }

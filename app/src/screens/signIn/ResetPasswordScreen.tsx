@@ -3,6 +3,7 @@ import { endpoints, resetPasswordBody } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { NEW_PASSWORD_INPUT } from '../../components/accountFields';
+import { submits } from '../../components/returnKey';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormField } from '../../ui';
@@ -32,8 +33,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         name="password"
         label="New password"
         variant="raised"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
+        {...submits(submission)}
       />
     </LinkPage>
   );

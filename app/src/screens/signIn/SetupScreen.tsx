@@ -4,6 +4,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../../components/accountFields';
+import { leadsTo, submits } from '../../components/returnKey';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormField } from '../../ui';
@@ -21,7 +22,7 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {
   const submission = useSubmit(form, (values) =>
     link.redeem((call, code) => call(endpoints.setup, { body: { ...values, code, translateLang: deviceLanguage() } })),
   );
-  const field = { control: form.control, variant: 'raised', enterKeyHint: 'next' } as const;
+  const field = { control: form.control, variant: 'raised' } as const;
 
   return (
     <LinkPage
@@ -38,17 +39,11 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {
         icon={Building2}
         autoComplete="organization"
         autoCapitalize="words"
-        onSubmitEditing={() => form.setFocus('displayName')}
+        {...leadsTo(form, 'displayName')}
       />
-      <FormField {...field} {...NAME_INPUT} name="displayName" onSubmitEditing={() => form.setFocus('email')} />
-      <FormField {...field} {...EMAIL_INPUT} name="email" onSubmitEditing={() => form.setFocus('password')} />
-      <FormField
-        {...field}
-        {...NEW_PASSWORD_INPUT}
-        name="password"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-      />
+      <FormField {...field} {...NAME_INPUT} name="displayName" {...leadsTo(form, 'email')} />
+      <FormField {...field} {...EMAIL_INPUT} name="email" {...leadsTo(form, 'password')} />
+      <FormField {...field} {...NEW_PASSWORD_INPUT} name="password" {...submits(submission)} />
     </LinkPage>
   );
 }

@@ -7,7 +7,7 @@ import { InviteScreen } from './InviteScreen';
 import { SignInScreen } from './SignInScreen';
 
 jest.mock('../../api/client');
-const health = jest.fn();
+const health = jest.fn().mockResolvedValue({ product: 'live-chat-crm' });
 
 async function enterAddress(typed: string) {
   useSession.setState({ status: 'signedOut', serverUrl: null });

@@ -19,7 +19,14 @@ export function InviteForm(): ReactElement {
   if (invite) return <LinkHandout {...invite} />;
   return (
     <>
-      <FormField {...EMAIL_INPUT} control={form.control} name="email" autoComplete="off" onSubmitEditing={submit} />
+      <FormField
+        {...EMAIL_INPUT}
+        control={form.control}
+        name="email"
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={submit}
+      />
       <Controller
         control={form.control}
         name="role"

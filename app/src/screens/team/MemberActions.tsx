@@ -2,14 +2,12 @@ import { endpoints, type OneTimeLink, type Role, type User } from '@live-chat-cr
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useState, type ReactElement } from 'react';
-import { explain } from '../../api';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useInstantSetting } from '../../hooks/useInstantSetting';
 import { call } from '../../store';
 import { Button, confirm, toast } from '../../ui';
 import { LinkHandout } from './LinkHandout';
 import { RoleChoice } from './RoleChoice';
-
-const showFailure = (error: unknown): void => toast.error(explain(error));
 
 function confirmSteppingDown(): Promise<boolean> {
   return confirm({
@@ -35,7 +33,9 @@ async function removeMember({ id, displayName }: User): Promise<void> {
 
 export function MemberActions({ member, isMe }: { member: User; isMe: boolean }): ReactElement {
   const params = { id: member.id };
-  const [resetLink, setResetLink] = useState<OneTimeLink | 'making'>();
+  const [resetLink, setResetLink] = useState<OneTimeLink>();
+  const linking = useAttempt();
+  const removal = useAttempt();
   const [role, setRole] = useInstantSetting(member.role, (role) =>
     call(endpoints.changeRole, { params, body: { role } }),
   );
@@ -44,16 +44,7 @@ export function MemberActions({ member, isMe }: { member: User; isMe: boolean })
     if (wanted !== role && (!isMe || (await confirmSteppingDown()))) setRole(wanted);
   }
 
-  function makeResetLink(): void {
-    // A second link would replace the first, so the button waits.
-    setResetLink('making');
-    call(endpoints.createResetLink, { params }).then(setResetLink, (error: unknown) => {
-      setResetLink(undefined);
-      showFailure(error);
-    });
-  }
-
-  if (typeof resetLink === 'object') return <LinkHandout link={resetLink} email={member.email} />;
+  if (resetLink) return <LinkHandout link={resetLink} email={member.email} />;
   return (
     <>
       <RoleChoice value={role} onChange={(wanted) => void changeRole(wanted)} />
@@ -61,15 +52,16 @@ export function MemberActions({ member, isMe }: { member: User; isMe: boolean })
         title="Make a password-reset link"
         icon={KeyRound}
         variant="secondary"
-        busy={resetLink === 'making'}
-        onPress={makeResetLink}
+        busy={linking.busy}
+        onPress={() => linking.attempt(() => call(endpoints.createResetLink, { params }).then(setResetLink))}
       />
       {!isMe && (
         <Button
           title="Remove from team"
           icon={UserRoundMinus}
           variant="dangerOutline"
-          onPress={() => void removeMember(member).catch(showFailure)}
+          disabled={removal.busy}
+          onPress={() => removal.attempt(() => removeMember(member))}
         />
       )}
     </>

@@ -1,8 +1,6 @@
 import { roleSchema, type Role } from '@live-chat-crm/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import { SegmentedTabs, Text } from '../../ui';
+import { Labelled, SegmentedTabs } from '../../ui';
 
 export const ROLES: Record<Role, { title: string; rights: string }> = {
   agent: { title: 'Agent', rights: 'Answers chats, and edits contacts and tags.' },
@@ -13,16 +11,8 @@ const SEGMENTS = roleSchema.options.map((value) => ({ value, title: ROLES[value]
 
 export function RoleChoice({ value, onChange }: { value: Role; onChange: (role: Role) => void }): ReactElement {
   return (
-    <View style={styles.choice}>
-      <Text variant="label" color="secondText" aria-hidden>
-        Role
-      </Text>
+    <Labelled label="Role" hint={ROLES[value].rights}>
       <SegmentedTabs role="radio" label="Role" segments={SEGMENTS} value={value} onChange={onChange} />
-      <Text variant="hint" color="faintText">
-        {ROLES[value].rights}
-      </Text>
-    </View>
+    </Labelled>
   );
 }
-
-const styles = StyleSheet.create({ choice: { gap: space.xs } });

@@ -1,6 +1,8 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { UserAvatar } from '../../components/UserAvatar';
+import { counted } from '../../lib/counted';
 import { useMe, useUser, useUsers } from '../../store';
 import { Badge, Button, FormScroll, Header, ListRow, RowGroup, Screen, Sheet, SkeletonRows } from '../../ui';
 import { InviteForm } from './InviteForm';
@@ -19,12 +21,13 @@ export function TeamScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Team" />
+      <OfflineBanner />
       <FormScroll>
         <Button title="Invite a teammate" icon={UserRoundPlus} onPress={() => setInviting(true)} />
         {users.length === 0 ? (
           <SkeletonRows count={3} />
         ) : (
-          <RowGroup title={users.length === 1 ? '1 member' : `${users.length} members`}>
+          <RowGroup title={counted(users.length, 'member')}>
             {users.map((user) => (
               <ListRow
                 key={user.id}
