@@ -7,9 +7,10 @@ import { contacts } from './migrations/003-contacts';
 import { inbox } from './migrations/004-inbox';
 import { flows } from './migrations/005-flows';
 import { smsParts } from './migrations/006-sms-parts';
+import { inboxFilters } from './migrations/007-inbox-filters';
 
 /** SQL that both databases accept. A released migration never changes: add the next one. */
-const MIGRATIONS: string[] = [team, channels, contacts, inbox, flows, smsParts];
+const MIGRATIONS: string[] = [team, channels, contacts, inbox, flows, smsParts, inboxFilters];
 
 /** One transaction, since Kysely's own migrator would leave SQLite half-migrated after a crash. */
 export async function migrate(engine: Engine, upTo: number = MIGRATIONS.length): Promise<void> {

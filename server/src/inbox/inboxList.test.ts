@@ -1,5 +1,9 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { expect, test } from 'vitest';
+import { requireContact } from '../contacts/contacts';
+import { addTag } from '../contacts/tagging';
+import { placeSender } from './identities';
+import { FEW } from './inboxList';
 import { startTeam } from './testing/startTeam';
 
 test('search finds a name, a tag or a phone as people type them, and takes wildcards as text', async () => {
@@ -41,4 +45,36 @@ test('a cursor that no page gave is refused by name', async () => {
         status: 400,
         body: { error: { fields: { cursor: expect.any(String) } } },
       });
+});
+
+test('a filter finds the same conversations whether a channel or a tag has few of them or many', async () => {
+  const { server, bo, gateway } = await startTeam();
+  const sms = await server.addGateway('sms');
+  const [common, rare] = await Promise.all(
+    ['Common', 'Rare'].map((name) => bo.call(endpoints.createTag, { body: { name } })),
+  );
+  const lee = await sms.open('Lee', 'Hi');
+  await server.services.database.write(bo.user.workspaceId, async (tx) => {
+    for (let index = 0; index <= FEW; index++) {
+      const address = `Lead ${index}`;
+      const sender = { ids: [address], address, name: address };
+      const { conversation } = await placeSender(tx, { ...gateway.channel, replyWindowMs: null }, sender);
+      const contact = await requireContact(tx.db, tx.workspaceId, conversation.contactId);
+      for (const tag of index === 7 ? [common, rare] : [common]) await addTag(tx, contact, tag.id);
+    }
+  });
+  await bo.call(endpoints.tagContact, { params: { id: lee.contactId }, body: { tagId: rare.id } });
+  await sms.write('Rare Books', 'Hi');
+  const names = async (query) => (await bo.inbox({ limit: 3, ...query })).map(({ contactName }) => contactName);
+  const newestLeads = [FEW, FEW - 1, FEW - 2].map((index) => `Lead ${index}`);
+
+  expect(await names({ channels: 'sms' })).toEqual(['Rare Books', 'Lee']);
+  expect(await names({ channels: gateway.channel.type })).toEqual(newestLeads);
+  expect(await names({ channels: gateway.channel.type, unread: true })).toEqual(['Kim']);
+  expect(await names({ q: 'common' })).toEqual(newestLeads);
+  expect(await names({ q: 'common', channels: 'sms' })).toEqual([]);
+  expect(await names({ q: 'rare' })).toEqual(['Rare Books', 'Lead 7', 'Lee']);
+  expect(await names({ q: 'rare', channels: gateway.channel.type })).toEqual(['Lead 7']);
+  await server.admin.assign(lee.id, server.admin.user.id);
+  expect(await names({ q: 'rare', channels: 'sms' })).toEqual(['Rare Books']);
 });
