@@ -1,9 +1,9 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../config';
 import { inTransaction, type Engine } from './engine';
+import { withStatementCache } from './sqliteStatements';
 import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'crm.sqlite';
@@ -14,11 +14,7 @@ function openConnection(file: string): SqliteDatabase {
   // In WAL mode the default is NORMAL, which can lose acknowledged commits in a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('temp_store = MEMORY');
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (text) => connection.prepare(text),
-  });
-  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+  return withStatementCache(connection);
 }
 
 /** Opens on first use, since Kysely closes only a connection that it has used. */
@@ -39,16 +35,15 @@ export function lockOutOtherServers(dataDir: string): Sqlite.Database {
 }
 
 export function openSqliteFile(file: string, lock?: Sqlite.Database): Engine {
-  const writer = connect(file);
-  const read = connect(file);
+  // One connection, since each commit would empty a second one's cache. A read waits for the transaction under way.
+  const db = connect(file);
   return {
     shared: false,
-    read,
-    transaction: (_lock, work) => inTransaction(writer, sql`begin immediate`, work),
+    read: db,
+    transaction: (_lock, work) => inTransaction(db, sql`begin immediate`, work),
     tellPeers: () => Promise.resolve(),
     async close() {
-      await read.destroy();
-      await writer.destroy();
+      await db.destroy();
       lock?.close();
     },
   };
