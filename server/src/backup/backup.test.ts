@@ -1,11 +1,12 @@
 import { readdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { endpoints } from '@live-chat-crm/contract';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { download, plainPng } from '../channels/testing/pictures';
 import { HOUR } from '../clock';
 import { OperatorError } from '../config';
-import { at, send, startFlowDesk, wait } from '../flows/testing/flowDesk';
+import { at, send, settle, startFlowDesk, subscriber, wait } from '../flows/testing/flowDesk';
 import { scratchFolder } from '../language/testing/scratchFolder';
 import { eventually } from '../testing/eventually';
 import { createTestDatabase } from '../testing/postgres';
@@ -17,6 +18,7 @@ import { restoreBackup } from './restore';
 
 const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 const WRITERS = 4;
+const MORE_THAN_ONE_INSERT = 2100;
 
 async function emptyPostgres() {
   const database = await createTestDatabase(POSTGRES_URL!);
@@ -151,14 +153,32 @@ test('restore refuses a DATA_DIR in use, a damaged file and another key, and lea
   expect(await readdir(config.dataDir)).toEqual([]);
 });
 
-test.runIf(POSTGRES_URL)('move-to-postgres keeps everything, and refuses while the server runs', async () => {
+/** Every row of these tables, in an order that both databases share. */
+async function dump({ services: { database } }: TestServer, tables: string[]) {
+  const rowsOf = async (table: string) =>
+    (await sql<object>`select * from ${sql.table(table)}`.execute(database.read)).rows;
+  return Promise.all(
+    tables.map(async (table) => [table, (await rowsOf(table)).map((row) => JSON.stringify(row)).sort()]),
+  );
+}
+
+test.runIf(POSTGRES_URL)('move-to-postgres keeps every row, and refuses while the server runs', async () => {
   const databaseUrl = await emptyPostgres();
   // A blank setting counts as unset, so this server starts on SQLite.
   const server = await startTestServer({ at: at('10:00'), env: { DATABASE_URL: ' ' } });
   const { admin, config } = server;
-  const { id, expectWorking } = await converse(server);
-  const read = () => Promise.all([admin.inbox(), admin.thread(id), admin.latestSeq()]);
-  const before = await read();
+  const { gateway, expectWorking } = await converse(server);
+  const noor = await gateway.open('Noor', 'Hi');
+  const flow = await admin.call(endpoints.createFlow, { body: { name: 'Later', steps: [wait(HOUR), send('Due')] } });
+  await subscriber(admin, noor.contactId).subscribe(flow.id);
+  const { database } = server.services;
+  await database.write(admin.user.workspaceId, async (tx) => {
+    for (let count = 0; count < MORE_THAN_ONE_INSERT; count++) tx.emit('tag.removed', `tag-${count}`);
+  });
+  await settle(server);
+  const tables = (await database.read.introspection.getTables()).map(({ name }) => name);
+  const lasting = tables.filter((name) => name !== 'channelLeases');
+  const before = await dump(server, lasting);
   await expectRefusal(moveToPostgres({ ...config, databaseUrl }), 'Another server is using');
 
   await server.halt();
@@ -166,6 +186,9 @@ test.runIf(POSTGRES_URL)('move-to-postgres keeps everything, and refuses while t
   await moveToPostgres(config);
   await server.resume();
 
-  expect(await read()).toEqual(before);
+  expect(lasting).toContain('messages');
+  expect(await dump(server, lasting)).toEqual(before);
   await expectWorking();
+  server.clock.advance(HOUR);
+  expect((await gateway.waitForTexts(3)).at(-1)).toBe('Due');
 });
