@@ -3,12 +3,13 @@ import { CompiledQuery } from 'kysely';
 import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Engine } from './engine';
+import { isOutage } from './outage';
 import { preparedFirst, updateRow } from './prepared';
 import type { Signal, Signals, Topic } from './signals';
 import type { Db, EventRow } from './tables';
 import { Tx } from './tx';
+import { WriteQueue, type Lane } from './writeQueue';
 
-const WRITES_PER_COMMIT = 64;
 const EVENTS_PER_INSERT = 1000;
 const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const RELEASE = CompiledQuery.raw('release savepoint job');
@@ -36,7 +37,7 @@ interface BatchOutcome {
 export class Database {
   readonly read: Db;
   readonly shared: boolean;
-  private readonly queues = new Map<string, PendingWrite[]>();
+  private readonly queues = new Map<string, WriteQueue<PendingWrite>>();
   private readonly draining = new Set<Promise<void>>();
 
   constructor(
@@ -50,11 +51,11 @@ export class Database {
   }
 
   /** Resolves once the work is on disk. The work uses `tx.db` alone, and awaits no network and no other write. */
-  write<Result>(workspaceId: string, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  write<Result>(workspaceId: string, work: (tx: Tx) => Promise<Result>, lane: Lane = 'foreground'): Promise<Result> {
     return new Promise((resolve, reject) => {
       const waiting = this.queues.get(workspaceId);
-      const queue = waiting ?? [];
-      queue.push({ work, resolve, reject });
+      const queue = waiting ?? new WriteQueue();
+      queue.add(lane, { work, resolve, reject });
       if (waiting) return;
       this.queues.set(workspaceId, queue);
       const drained: Promise<void> = this.drain(workspaceId, queue).finally(() => this.draining.delete(drained));
@@ -75,11 +76,11 @@ export class Database {
     await this.engine.close();
   }
 
-  private async drain(workspaceId: string, queue: PendingWrite[]): Promise<void> {
-    while (queue.length > 0) {
+  private async drain(workspaceId: string, queue: WriteQueue<PendingWrite>): Promise<void> {
+    while (!queue.isEmpty) {
       // Lets the requests that have already arrived join this commit.
       await nextTurn();
-      const batch = queue.splice(0, WRITES_PER_COMMIT);
+      const batch = queue.takeBatch();
       try {
         const { signals, actions } = await this.engine.transaction(workspaceId, (db) =>
           this.runBatch(db, workspaceId, batch),
@@ -87,7 +88,9 @@ export class Database {
         for (const signal of signals) this.afterCommit(() => this.signals.deliver(signal));
         for (const action of actions) this.afterCommit(action);
       } catch (error) {
-        for (const write of batch) write.reject(error);
+        // A write that got in after one that an outage refused would be ahead of that one's repeat.
+        const behind = isOutage(error) ? queue.takeAll() : [];
+        for (const write of [...batch, ...behind]) write.reject(error);
       }
     }
     this.queues.delete(workspaceId);
@@ -108,6 +111,7 @@ export class Database {
         for (const signal of tx.signals) signals.set(signal.join(), signal);
         actions.push(...tx.deferred, () => write.resolve(result));
       } catch (error) {
+        if (isOutage(error)) throw error;
         // With no savepoint left the whole transaction has ended, and the first error says why.
         await db.executeQuery(UNDO).catch(() => Promise.reject(error));
         actions.push(() => write.reject(error));

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../clock';
 import type { MessageRow } from '../../db/tables';
 import type { Tx } from '../../db/tx';
+import type { Lane } from '../../db/writeQueue';
 import { findMessage, storedFileOf } from '../../inbox/messages';
 import { fitImage } from '../../media/images';
 import type { Services } from '../../services';
@@ -16,22 +17,24 @@ import type { Line } from './sender';
 interface Errand {
   services: Services;
   line: Line;
+  lane: Lane;
   aborted: AbortSignal;
   awaitTurn(): Promise<boolean>;
 }
 
 /** What the provider said is known only here, so it is offered to the database until it is stored. */
 async function storeOutcome(
-  { services, line, aborted }: Errand,
+  { services, line, lane, aborted }: Errand,
   messageId: string,
   record: (tx: Tx, message: MessageRow) => Promise<void>,
 ): Promise<void> {
+  async function store(tx: Tx): Promise<void> {
+    const message = await findMessage(tx.db, messageId);
+    if (message) await record(tx, message);
+  }
   for (;;) {
     try {
-      return await services.database.write(line.link.workspaceId, async (tx) => {
-        const message = await findMessage(tx.db, messageId);
-        if (message) await record(tx, message);
-      });
+      return await services.database.write(line.link.workspaceId, store, lane);
     } catch (err) {
       if (aborted.aborted) throw err;
       services.log.error({ err }, "A send's outcome could not be stored, and will be tried again");
@@ -95,8 +98,10 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
       return recordFault(errand, message.id, index, new ProviderError('permanent', 'The image could not be read'));
     if (!(await errand.awaitTurn())) return;
     const place = { index, count: plan.length };
-    const conversation = await services.database.write(link.workspaceId, (tx) =>
-      claimPart(services, tx, message, place, limits.idempotent),
+    const conversation = await services.database.write(
+      link.workspaceId,
+      (tx) => claimPart(services, tx, message, place, limits.idempotent),
+      errand.lane,
     );
     if (!conversation) return;
 
