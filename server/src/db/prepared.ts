@@ -59,7 +59,7 @@ async function writeColumns(
   await run(db, id, ...entries.map(([, value]) => value));
 }
 
-type TableWithId = { [Name in keyof Tables]: Tables[Name] extends { id: string } ? Name : never }[keyof Tables];
+export type TableWithId = { [Name in keyof Tables]: Tables[Name] extends { id: string } ? Name : never }[keyof Tables];
 
 export function insertRow<Name extends keyof Tables>(db: Db, table: Name, row: Tables[Name]): Promise<void> {
   return writeColumns(db, `insert ${table}`, row, null, (db, values) => db.insertInto(table).values(values));

@@ -3,27 +3,18 @@ import { addTag } from '../contacts/tagging';
 import { findTag } from '../contacts/tags';
 import type { ConversationRow } from '../db/tables';
 import type { Tx } from '../db/tx';
-import { queueStep, takeBackCurrent } from './botMessages';
+import { draftStep, takeBackCurrent } from './botMessages';
 import { requireFlow, type Flow, type Step } from './flows';
 import { findHold } from './holds';
+import { AT_REST, storeMoves, type Move } from './moves';
 import { isSending, placeBefore, remainingSteps, startOfWait, waitMs } from './progress';
 import { loadRecipient, type Recipient } from './recipients';
 import type { SubscriptionRow } from './rows';
 
-type Changes = Partial<SubscriptionRow>;
-
-export const AT_REST = { currentStepId: null, waitStartedAt: null, dueAt: null } as const;
-
-export async function changeSubscription(tx: Tx, before: SubscriptionRow, changes: Changes): Promise<SubscriptionRow> {
-  const after = { ...before, ...changes };
-  await tx.db.updateTable('flowSubscriptions').set(changes).where('id', '=', before.id).execute();
-  tx.emit('subscriptions.changed', after.contactId);
-  if (after.dueAt !== null) tx.signal('flowSteps', tx.workspaceId);
-  return after;
-}
+type Stop = Partial<SubscriptionRow> & Pick<Move, 'send'>;
 
 /** A pause ends by the clock, and a suspension when the runner next looks. The other holds end with an event. */
-function holdUntilFree(tx: Tx, hold: HoldReason, step: Step, conversation: ConversationRow | undefined): Changes {
+function holdUntilFree(tx: Tx, hold: HoldReason, step: Step, conversation: ConversationRow | undefined): Stop {
   if (hold === 'suspended') return { dueAt: tx.now };
   if (hold !== 'paused' || !conversation) return {};
   // Pinned now, or a message on another channel would take the send round the pause.
@@ -40,7 +31,7 @@ async function act(
   subscription: SubscriptionRow,
   step: Exclude<Step, { type: 'wait' }>,
   { contact, conversation }: Recipient,
-): Promise<Changes | null> {
+): Promise<Stop | null> {
   const hold = findHold(flow, step, conversation, tx.now);
   if (hold) return holdUntilFree(tx, hold, step, conversation);
 
@@ -48,25 +39,29 @@ async function act(
     if (await findTag(tx.db, tx.workspaceId, step.tagId)) await addTag(tx, contact, step.tagId);
     return null;
   }
-  const isQueued = conversation && (await queueStep(tx, subscription, step, contact, conversation));
-  return isQueued ? { currentStepId: step.id, conversationId: conversation.id } : null;
+  const draft = conversation && (await draftStep(tx, subscription, step, contact, conversation));
+  return draft ? { currentStepId: step.id, conversationId: conversation.id, send: [conversation, draft] } : null;
 }
 
 /**
- * Runs steps until one has to wait, is held, or has put a message in the outbox. A send is over only once its message
+ * Runs steps until one has to wait, is held, or has a message for the outbox. A send is over only once its message
  * has left, so the wait after it counts from then, and withdrawing the message is all that it takes to rewind.
  */
-export async function runSteps(
+async function moveThrough(
   tx: Tx,
   flow: Flow,
   subscription: SubscriptionRow,
   steps: Step[],
   knownRecipient?: Recipient,
-): Promise<SubscriptionRow> {
+): Promise<Move> {
+  const stopBefore = (stepsLeft: Step[], { send, ...changes }: Stop): Move => ({
+    after: { ...subscription, ...AT_REST, ...placeBefore(stepsLeft, flow), ...changes },
+    send,
+  });
   let recipient = knownRecipient;
   let waitStartedAt = startOfWait(subscription, steps[0]) ?? tx.now;
   for (const [index, step] of steps.entries()) {
-    let stop: Changes | null;
+    let stop: Stop | null;
     if (step.type === 'wait') {
       const dueAt = waitStartedAt + waitMs(step);
       stop = dueAt > tx.now ? { currentStepId: step.id, waitStartedAt, dueAt } : null;
@@ -76,20 +71,36 @@ export async function runSteps(
       stop = await act(tx, flow, subscription, step, recipient);
       waitStartedAt = tx.now;
     }
-    if (stop)
-      return changeSubscription(tx, subscription, { ...AT_REST, ...placeBefore(steps.slice(index), flow), ...stop });
+    if (stop) return stopBefore(steps.slice(index), stop);
   }
-  return changeSubscription(tx, subscription, { ...AT_REST, ...placeBefore([], flow), finishReason: 'completed' });
+  return stopBefore([], { finishReason: 'completed' });
 }
 
-/** Brings a running subscription in line with the time, its flow and its conversation. Safe to call at any moment. */
-export async function advance(
+export async function runSteps(
   tx: Tx,
+  flow: Flow,
   subscription: SubscriptionRow,
-  known?: { flow: Flow; recipient: Recipient },
+  steps: Step[],
 ): Promise<SubscriptionRow> {
+  const move = await moveThrough(tx, flow, subscription, steps);
+  await storeMoves(tx, [move]);
+  return move.after;
+}
+
+/** The move that brings a running subscription in line with the time, its flow and its conversation. */
+export async function nextMove(
+  tx: Tx,
+  flow: Flow,
+  subscription: SubscriptionRow,
+  recipient?: Recipient,
+): Promise<Move> {
   if (isSending(subscription) && !(await takeBackCurrent(tx, subscription)))
-    return changeSubscription(tx, subscription, { dueAt: null });
-  const flow = known?.flow ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
-  return runSteps(tx, flow, subscription, remainingSteps(flow, subscription), known?.recipient);
+    return { after: { ...subscription, dueAt: null } };
+  return moveThrough(tx, flow, subscription, remainingSteps(flow, subscription), recipient);
+}
+
+/** Makes the next move. Safe to call at any moment. */
+export async function advance(tx: Tx, subscription: SubscriptionRow): Promise<void> {
+  const flow = await requireFlow(tx.db, tx.workspaceId, subscription.flowId);
+  await storeMoves(tx, [await nextMove(tx, flow, subscription)]);
 }

@@ -3,7 +3,7 @@ import { v5 } from 'uuid';
 import type { ContactRow, ConversationRow, MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { appendMessage, findMessage, withdrawMessage } from '../inbox/messages';
-import { queueMessage } from '../inbox/sending';
+import type { OutboundDraft } from '../inbox/sending';
 import type { SubscriptionRow } from './rows';
 import { renderTemplate } from './template';
 
@@ -12,31 +12,28 @@ function messageIdOf(subscription: SubscriptionRow, stepId: string): string {
   return v5(stepId, subscription.id);
 }
 
-/** True if the message is now in the outbox. An empty one is left out, and one too long is shown as failed. */
-export async function queueStep(
+/** The step's message for the outbox. An empty one is left out, and one too long is shown as failed instead. */
+export async function draftStep(
   tx: Tx,
   subscription: SubscriptionRow,
   step: { id: string; text: string },
   contact: ContactRow,
   conversation: ConversationRow,
-): Promise<boolean> {
+): Promise<OutboundDraft | null> {
   const text = renderTemplate(step.text, contact);
-  if (text === '') return false;
+  if (text === '') return null;
 
   const id = messageIdOf(subscription, step.id);
   const origin = { id, direction: 'bot', subscriptionId: subscription.id, stepId: step.id } as const;
   const limit = textLimitFor(conversation.channelType);
-  if (text.length <= limit) {
-    await queueMessage(tx, conversation, { ...origin, text });
-    return true;
-  }
+  if (text.length <= limit) return { ...origin, text };
   await appendMessage(tx, conversation, {
     ...origin,
     text: `${text.slice(0, limit - 1).toWellFormed()}…`,
     status: 'failed',
     failureReason: `Longer than the ${limit} characters that this channel takes. Retry sends it cut short`,
   });
-  return false;
+  return null;
 }
 
 /** False if it has left or is leaving. */

@@ -1,4 +1,5 @@
 import type { FlowStep, FlowTrigger, SmartFlow } from '@live-chat-crm/contract';
+import { preparedFirst } from '../db/prepared';
 import type { Db, Flag } from '../db/tables';
 import { notFound } from '../http/apiError';
 import type { FlowRow } from './rows';
@@ -30,14 +31,17 @@ export function toFlow(row: FlowRow & { flowsSuspended: Flag }): Flow {
   return { ...toSmartFlow(row), lastStepId: row.lastStepId, suspended: row.flowsSuspended === 1 };
 }
 
-export async function findFlow(db: Db, workspaceId: string, id: string): Promise<Flow | undefined> {
-  const row = await db
+const findFlowRow = preparedFirst((db, id: string) =>
+  db
     .selectFrom('flows')
     .innerJoin('workspaces', 'workspaces.id', 'flows.workspaceId')
     .selectAll('flows')
     .select('flowsSuspended')
-    .where('flows.id', '=', id)
-    .executeTakeFirst();
+    .where('flows.id', '=', id),
+);
+
+export async function findFlow(db: Db, workspaceId: string, id: string): Promise<Flow | undefined> {
+  const row = await findFlowRow(db, id);
   return row?.workspaceId === workspaceId ? toFlow(row) : undefined;
 }
 

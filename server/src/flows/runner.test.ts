@@ -46,6 +46,19 @@ test.runIf(process.env.TEST_POSTGRES_URL)('each step runs once when two nodes fi
   expectEachOnceInOrder(gateway.attempts.map(({ text }) => text));
 });
 
+test('steps that fall due together each get their own text and next step, also two for one customer', async () => {
+  const { admin, gateway, maria, enrol, received } = await startFlowDesk();
+  const first = await enrol([wait(HOUR), send('Hi {{name}}')]);
+  await enrol([wait(HOUR), send('Bye {{name}}')]);
+  await enrol([wait(HOUR), wait(2 * HOUR), send('later')]);
+  await subscriber(admin, (await gateway.open('Omar', 'Hello')).contactId).subscribe(first.id);
+
+  expect((await received(at('11:00'))).toSorted()).toEqual(['Bye Maria', 'Hi Maria', 'Hi Omar']);
+  expect((await admin.inbox()).map(({ lastPreview }) => lastPreview)).toEqual(['Hi Omar', 'Bye Maria']);
+  expect((await maria.list()).map(({ nextStepAt }) => nextStepAt)).toEqual([null, null, at('13:00')]);
+  expect(await received(at('13:00'))).toContain('later');
+});
+
 test('a subscription whose step fails holds up no other', async () => {
   const { server, enrol, received } = await startFlowDesk();
   const broken = await enrol([wait(HOUR), send('never')]);

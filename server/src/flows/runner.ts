@@ -1,34 +1,36 @@
 import { MINUTE } from '../clock';
-import type { Db } from '../db/tables';
+import { isOutage } from '../db/outage';
+import { prepared } from '../db/prepared';
 import type { Tx } from '../db/tx';
 import type { Services } from '../services';
 import { Worker } from '../worker';
-import { advance, changeSubscription } from './advance';
+import { advance, nextMove } from './advance';
 import { requireFlow, type Flow } from './flows';
+import { storeMoves, type Move } from './moves';
 import { loadRecipients } from './recipients';
 import type { SubscriptionRow } from './rows';
 
 /** Few, because every other write in the workspace waits for the transaction that runs them. */
 const STEPS_PER_WRITE = 50;
+/** Steps that add a tag or take a message back need statements of their own, so a write may stop short. */
+const MS_PER_WRITE = 10;
 
-/** Read inside the write, so no other node has run them meanwhile. */
-function findDue({ db, workspaceId, now }: Tx): Promise<SubscriptionRow[]> {
-  return db
+const findDue = prepared((db, workspaceId: string, now: number) =>
+  db
     .selectFrom('flowSubscriptions')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
     .orderBy('id')
-    .limit(STEPS_PER_WRITE)
-    .execute();
-}
+    .limit(STEPS_PER_WRITE),
+);
 
-/** When each workspace that is not suspended next has a step due. */
-async function findDueTimes(db: Db): Promise<{ workspaceId: string; dueAt: number }[]> {
-  const rows = await db
+/** When each workspace that is not suspended next has a step due, if it has any. */
+const findDueTimes = prepared((db) =>
+  db
     .selectFrom('workspaces')
-    .select('id')
+    .select('id as workspaceId')
     .select((workspace) =>
       workspace
         .selectFrom('flowSubscriptions')
@@ -39,47 +41,50 @@ async function findDueTimes(db: Db): Promise<{ workspaceId: string; dueAt: numbe
         .limit(1)
         .as('dueAt'),
     )
-    .where('flowsSuspended', '=', 0)
-    .execute();
-  return rows.flatMap(({ id, dueAt }) => (dueAt === null ? [] : [{ workspaceId: id, dueAt }]));
-}
+    .where('flowsSuspended', '=', 0),
+);
 
-class StepFault extends Error {
-  constructor(
-    readonly subscriptionId: string,
-    cause: unknown,
-  ) {
-    super('A flow step failed, and will be tried again in a minute', { cause });
-  }
-}
-
+/** The subscriptions are read inside the write, so no other node has run them meanwhile. */
 async function runSomeDue(tx: Tx): Promise<void> {
-  const due = await findDue(tx);
+  const due = await findDue(tx.db, tx.workspaceId, tx.now);
   if (due.length === 0) return;
   const recipientOf = await loadRecipients(tx.db, due);
   const flows = new Map<string, Flow>();
+  const moves: Move[] = [];
+  const stopAt = performance.now() + MS_PER_WRITE;
   for (const subscription of due) {
-    try {
-      const flow = flows.get(subscription.flowId) ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
-      flows.set(flow.id, flow);
-      await advance(tx, subscription, { flow, recipient: recipientOf(subscription) });
-    } catch (cause) {
-      throw new StepFault(subscription.id, cause);
-    }
+    const flow = flows.get(subscription.flowId) ?? (await requireFlow(tx.db, tx.workspaceId, subscription.flowId));
+    flows.set(flow.id, flow);
+    moves.push(await nextMove(tx, flow, subscription, recipientOf(subscription)));
+    if (performance.now() > stopAt) break;
+  }
+  await storeMoves(tx, moves);
+}
+
+/** Sets the subscription aside if it fails, so that it holds up no other. */
+async function runAlone({ database, log }: Services, { id, workspaceId }: SubscriptionRow): Promise<void> {
+  const ifStillDue = (work: (tx: Tx, subscription: SubscriptionRow) => Promise<void>): Promise<void> =>
+    database.write(workspaceId, async (tx) => {
+      const subscription = (await findDue(tx.db, workspaceId, tx.now)).find((due) => due.id === id);
+      if (subscription) await work(tx, subscription);
+    });
+  try {
+    await ifStillDue(advance);
+  } catch (err) {
+    if (isOutage(err)) throw err;
+    log.error({ err, subscriptionId: id }, 'A flow step failed, and will be tried again in a minute');
+    await ifStillDue((tx, failed) => storeMoves(tx, [{ after: { ...failed, dueAt: tx.now + MINUTE } }]));
   }
 }
 
-/** Sets a subscription that fails aside, so that it holds up no other. */
-async function runWorkspace({ database, log }: Services, workspaceId: string): Promise<void> {
+async function runWorkspace(services: Services, workspaceId: string): Promise<void> {
+  const { database, clock } = services;
   try {
-    await database.write(workspaceId, runSomeDue);
+    await database.write(workspaceId, runSomeDue, 'background');
   } catch (err) {
-    if (!(err instanceof StepFault)) throw err;
-    log.error({ err: err.cause, subscriptionId: err.subscriptionId }, err.message);
-    await database.write(workspaceId, async (tx) => {
-      const failed = (await findDue(tx)).find(({ id }) => id === err.subscriptionId);
-      if (failed) await changeSubscription(tx, failed, { dueAt: tx.now + MINUTE });
-    });
+    if (isOutage(err)) throw err;
+    for (const subscription of await findDue(database.read, workspaceId, clock.now()))
+      await runAlone(services, subscription);
   }
 }
 
@@ -87,11 +92,12 @@ async function runWorkspace({ database, log }: Services, workspaceId: string): P
 export function createFlowRunner(services: Services): Worker {
   const { database, clock } = services;
   const worker = new Worker('flows', services, async () => {
-    const times = await findDueTimes(database.read);
-    const due = times.filter(({ dueAt }) => dueAt <= clock.now());
+    const workspaces = await findDueTimes(database.read);
+    const due = workspaces.filter(({ dueAt }) => dueAt !== null && dueAt <= clock.now());
     for (const { workspaceId } of due) await runWorkspace(services, workspaceId);
     if (due.length > 0) worker.wake();
-    return times.length > 0 && due.length === 0 ? Math.min(...times.map(({ dueAt }) => dueAt)) : null;
+    const times = workspaces.flatMap(({ dueAt }) => dueAt ?? []);
+    return times.length > 0 && due.length === 0 ? Math.min(...times) : null;
   });
   database.signals.on('flowSteps', worker.wake);
   return worker;

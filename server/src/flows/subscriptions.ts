@@ -1,10 +1,11 @@
 import { newId } from '../db/ids';
-import { prepared } from '../db/prepared';
+import { insertRow, prepared, updateRow } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Tx } from '../db/tx';
-import { advance, AT_REST, changeSubscription, runSteps } from './advance';
+import { advance, runSteps } from './advance';
 import { takeBackCurrent } from './botMessages';
 import type { Flow } from './flows';
+import { AT_REST, storeMoves } from './moves';
 import { isSending, owedStepIds, placeBefore } from './progress';
 import type { SubscriptionRow } from './rows';
 
@@ -42,7 +43,7 @@ export async function startSubscription(tx: Tx, flow: Flow, contactId: string): 
     ...placeBefore(flow.steps, flow),
     ...AT_REST,
   };
-  await tx.db.insertInto('flowSubscriptions').values(row).execute();
+  await insertRow(tx.db, 'flowSubscriptions', row);
   return runSteps(tx, flow, row, flow.steps);
 }
 
@@ -53,7 +54,7 @@ export async function endSubscription(
   finishReason: 'replied' | 'stopped',
 ): Promise<void> {
   await takeBackCurrent(tx, subscription);
-  await changeSubscription(tx, subscription, { ...AT_REST, finishReason });
+  await storeMoves(tx, [{ after: { ...subscription, ...AT_REST, finishReason } }]);
 }
 
 export async function deleteSubscription(tx: Tx, subscription: SubscriptionRow): Promise<void> {
@@ -82,7 +83,8 @@ export async function moveSubscriptions(tx: Tx, fromId: string, toId: string): P
     const rival = await findSubscription(tx.db, toId, subscription.flowId);
     const dropped = rival && (outranks(subscription, rival) ? rival : subscription);
     if (dropped) await deleteSubscription(tx, dropped);
-    if (dropped !== subscription) await changeSubscription(tx, subscription, { contactId: toId });
+    if (dropped !== subscription) await updateRow(tx.db, 'flowSubscriptions', subscription.id, { contactId: toId });
   }
+  tx.emit('subscriptions.changed', toId);
   await releaseHeld(tx, toId);
 }

@@ -1,6 +1,6 @@
 import type { Db } from '../db/tables';
 import type { Tx } from '../db/tx';
-import { AT_REST } from './advance';
+import { AT_REST } from './moves';
 import { owedStepIds } from './progress';
 
 /**

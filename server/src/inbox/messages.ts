@@ -1,6 +1,7 @@
 import { ATTACHMENT_LABELS, fileOnlyText, type Attachment, type Message, type Note } from '@live-chat-crm/contract';
 import { isoTime } from '../clock';
 import { newId } from '../db/ids';
+import { insertRows, updateRows } from '../db/manyRows';
 import { insertRow, preparedFirst, updateRow } from '../db/prepared';
 import type { ConversationRow, MessageRow } from '../db/tables';
 import type { Tx } from '../db/tx';
@@ -107,11 +108,10 @@ const BLANK_MESSAGE = {
   stepId: null,
 } as const;
 
-/** Puts a message at the end of its thread, and leaves the conversation's row alone. */
-export async function insertMessage(tx: Tx, conversation: ConversationRow, draft: MessageDraft): Promise<MessageRow> {
+function newMessage(tx: Tx, conversation: ConversationRow, draft: MessageDraft): MessageRow {
   const id = draft.id ?? newId();
   const seq = emitMessageEvent(tx, 'message.created', id, conversation.id);
-  const row: MessageRow = {
+  return {
     ...BLANK_MESSAGE,
     createdAt: tx.now,
     ...draft,
@@ -121,8 +121,17 @@ export async function insertMessage(tx: Tx, conversation: ConversationRow, draft
     position: seq,
     revision: seq,
   };
+}
+
+/** Puts a message at the end of its thread, and leaves the conversation's row alone. */
+export async function insertMessage(tx: Tx, conversation: ConversationRow, draft: MessageDraft): Promise<MessageRow> {
+  const row = newMessage(tx, conversation, draft);
   await insertRow(tx.db, 'messages', row);
   return row;
+}
+
+function activityAfter(tx: Tx, message: MessageRow): Partial<ConversationRow> {
+  return { lastMessageAt: tx.now, lastPreview: previewOf(message), activitySeq: message.position };
 }
 
 /** Stores a message to or from the customer, and moves its conversation to the top of the inbox. */
@@ -133,13 +142,18 @@ export async function appendMessage(
   changes: Partial<ConversationRow> = {},
 ): Promise<{ message: MessageRow; conversation: ConversationRow }> {
   const message = await insertMessage(tx, before, draft);
-  const activity = {
-    ...changes,
-    lastMessageAt: tx.now,
-    lastPreview: previewOf(message),
-    activitySeq: message.position,
-  };
+  const activity = { ...changes, ...activityAfter(tx, message) };
   return { message, conversation: await saveConversation(tx, before, activity, message.position) };
+}
+
+/** `appendMessage` for a campaign: two statements for all of the messages. */
+export async function appendMessages(tx: Tx, drafts: [ConversationRow, MessageDraft][]): Promise<void> {
+  const rows = drafts.map(([conversation, draft]) => newMessage(tx, conversation, draft));
+  await insertRows(tx.db, 'messages', rows);
+  const activities = new Map(
+    rows.map((row) => [row.conversationId, { ...activityAfter(tx, row), revision: row.position }]),
+  );
+  await updateRows(tx.db, 'conversations', activities);
 }
 
 export async function changeMessage(tx: Tx, before: MessageRow, changes: Partial<MessageRow>): Promise<MessageRow> {

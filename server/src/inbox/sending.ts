@@ -5,7 +5,14 @@ import { ApiError, invalid, notFound } from '../http/apiError';
 import type { Services } from '../services';
 import { pauseAutomation } from './automationPause';
 import { replyWindowEnd, requireVisibleConversation, type Member } from './conversations';
-import { appendMessage, attachmentColumns, changeMessage, findMessage, type MessageDraft } from './messages';
+import {
+  appendMessage,
+  appendMessages,
+  attachmentColumns,
+  changeMessage,
+  findMessage,
+  type MessageDraft,
+} from './messages';
 import { addNote } from './notes';
 
 export const SEND_BARS = { opted_out: OPTED_OUT_NOTICE, window_closed: WINDOW_CLOSED_NOTICE } as const;
@@ -33,13 +40,25 @@ function enterOutbox(
   return { status: 'sending', failureReason: null, queuedAt: tx.now, nextAttemptAt: tx.now, attempts: 0 };
 }
 
+export type OutboundDraft = Omit<MessageDraft, 'status' | 'text' | 'direction'> & {
+  direction: 'out' | 'bot';
+  text: string;
+};
+
 /** Stores an agent's or a bot's message in the outbox. */
 export function queueMessage(
   tx: Tx,
   conversation: ConversationRow,
-  draft: Omit<MessageDraft, 'status' | 'text' | 'direction'> & { direction: 'out' | 'bot'; text: string },
+  draft: OutboundDraft,
 ): ReturnType<typeof appendMessage> {
   return appendMessage(tx, conversation, { ...draft, ...enterOutbox(tx, conversation.channelId) });
+}
+
+export function queueMessages(tx: Tx, drafts: [ConversationRow, OutboundDraft][]): Promise<void> {
+  return appendMessages(
+    tx,
+    drafts.map(([conversation, draft]) => [conversation, { ...draft, ...enterOutbox(tx, conversation.channelId) }]),
+  );
 }
 
 /** Asked before anything else, so that a repeat succeeds even if the conversation has since moved or its window shut. */
