@@ -8,7 +8,7 @@ import type { Load } from './useLoad';
 import { usePager, type Pager } from './usePager';
 import { useIsOffline } from './useSynced';
 
-const SEARCH_DELAY_MS = 200;
+const SEARCH_DELAY_MS = 100;
 
 export interface ContactList extends Load {
   rows: Contact[];

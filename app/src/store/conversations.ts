@@ -7,7 +7,7 @@ import { useLoad, type Load } from './useLoad';
 import { usePager, type Pager } from './usePager';
 import { syncedState, useSynced } from './useSynced';
 
-const SEARCH_DELAY_MS = 200;
+const SEARCH_DELAY_MS = 100;
 
 export interface InboxList extends Load {
   rows: Conversation[];
