@@ -6,6 +6,8 @@ import { secrets } from './fakeSecureStore';
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  // The lists, the tabs and sync update on real timers, which no `act` can cover: tests wait for what they expect.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   secrets.clear();
   await AsyncStorage.clear();
 });
