@@ -79,9 +79,7 @@ function tagRoutes(router: Router, { database }: Services): void {
   router.handle(endpoints.updateTag, ({ caller, params, body }) =>
     database.write(caller.workspaceId, async (tx) => toTag(await changeTag(tx, await requireTag(tx, params.id), body))),
   );
-  router.handle(endpoints.deleteTag, ({ caller, params }) =>
-    database.write(caller.workspaceId, async (tx) => deleteTag(tx, await requireTag(tx, params.id))),
-  );
+  router.handle(endpoints.deleteTag, ({ caller, params }) => deleteTag(database, caller.workspaceId, params.id));
 }
 
 export function contactsFeature(services: Services): Feature {

@@ -1,16 +1,20 @@
+import { prepared, updateRow } from '../db/prepared';
 import type { ContactRow } from '../db/tables';
 import type { Tx } from '../db/tx';
+import { dropTagFromConversations } from '../inbox/contactSummary';
 import { copyContactToConversations } from '../inbox/conversations';
+
+const changeCount = prepared((db, tagId: string, by: number) =>
+  db
+    .updateTable('tags')
+    .set((tag) => ({ contactCount: tag('contactCount', '+', by) }))
+    .where('id', '=', tagId),
+);
 
 /** Tags raise `revision` but not `updatedAt`, so they never spoil a teammate's save. */
 async function recordChange(tx: Tx, contact: ContactRow, tagId: string, countChange: 1 | -1): Promise<void> {
-  await tx.db
-    .updateTable('tags')
-    .set((tag) => ({ contactCount: tag('contactCount', '+', countChange) }))
-    .where('id', '=', tagId)
-    .execute();
-  const revision = tx.emit('contact.updated', contact.id);
-  await tx.db.updateTable('contacts').set({ revision }).where('id', '=', contact.id).execute();
+  await changeCount(tx.db, tagId, countChange);
+  await updateRow(tx.db, 'contacts', contact.id, { revision: tx.emit('contact.updated', contact.id) });
   await copyContactToConversations(tx, contact);
 }
 
@@ -34,4 +38,21 @@ export async function removeTag(tx: Tx, contact: ContactRow, tagId: string): Pro
     .returning('tagId')
     .executeTakeFirst();
   if (removed) await recordChange(tx, contact, tagId, -1);
+}
+
+/** Takes a tag that is being deleted off up to `limit` contacts, with no event for each. Returns how many. */
+export async function stripTag(tx: Tx, tagId: string, limit: number): Promise<number> {
+  const links = await tx.db
+    .selectFrom('contactTags')
+    .select('contactId')
+    .where('tagId', '=', tagId)
+    .orderBy('sortName')
+    .limit(limit)
+    .execute();
+  const contactIds = links.map(({ contactId }) => contactId);
+  if (contactIds.length === 0) return 0;
+  await dropTagFromConversations(tx, tagId, contactIds);
+  await tx.db.deleteFrom('contactTags').where('tagId', '=', tagId).where('contactId', 'in', contactIds).execute();
+  await changeCount(tx.db, tagId, -contactIds.length);
+  return contactIds.length;
 }

@@ -2,6 +2,9 @@ import { endpoints } from '@live-chat-crm/contract';
 import { expect, test } from 'vitest';
 import { subscriber } from '../flows/testing/flowDesk';
 import { startTestServer } from '../testing/startTestServer';
+import { insertContact } from './contacts';
+import { addTag } from './tagging';
+import { deleteTag, requireTag } from './tags';
 import { contactBook } from './testing/contactBook';
 
 async function start() {
@@ -87,6 +90,24 @@ test('deleting a tag takes it off every contact and inbox row, and tells the pho
   expect((await book.read(params.id)).tagIds).toEqual([kept.id]);
   expect((await agent.conversation(conversation.id)).tagIds).toEqual([kept.id]);
   expect(await book.tagCounts()).toEqual({ kept: 1 });
+});
+
+test('other writes get their turn while a tag leaves many contacts', async () => {
+  const { server, agent, book } = await start();
+  const { database } = server.services;
+  const { id, workspaceId } = await book.createTag('old');
+  await database.write(workspaceId, async (tx) => {
+    for (let index = 0; index < 260; index += 1)
+      await addTag(tx, await insertContact(tx, { name: `Lead ${index}`, nameSource: 'agent' }), id);
+  });
+
+  const deleted = deleteTag(database, workspaceId, id);
+  const meanwhile = await database.write(workspaceId, (tx) => requireTag(tx, id), 'background');
+  await deleted;
+
+  expect(meanwhile.contactCount).toBe(10);
+  expect(await book.tagCounts()).toEqual({});
+  expect((await agent.call(endpoints.listContacts)).items.flatMap(({ tagIds }) => tagIds)).toEqual([]);
 });
 
 test('tags are listed by name, a page at a time', async () => {

@@ -8,16 +8,18 @@ import {
   type PageQuery,
   type Tag,
 } from '@live-chat-crm/contract';
+import type { Database } from '../db/database';
 import { newId } from '../db/ids';
 import { readCursor, textCursor, toPage } from '../db/paging';
 import type { Db, TagRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, notFound } from '../http/apiError';
-import { dropTagFromConversations } from '../inbox/contactSummary';
+import { stripTag } from './tagging';
 
 type TagFields = BodyOf<typeof endpoints.createTag>;
 
 const MOST_TAGS = 2000;
+const CONTACTS_PER_WRITE = 250;
 /** Normalising can multiply a name's length, and a key has to fit in a cursor. */
 const LONGEST_KEY = 120;
 
@@ -91,10 +93,17 @@ export async function changeTag(tx: Tx, before: TagRow, { name, color }: Partial
   return { ...before, ...changes };
 }
 
-/** One event stands for all of the tag's contacts, however many they are. */
-export async function deleteTag(tx: Tx, { id }: TagRow): Promise<void> {
-  await dropTagFromConversations(tx, id);
-  await tx.db.deleteFrom('contactTags').where('tagId', '=', id).execute();
+/** True once the tag is gone. One event stands for all of its contacts, however many they are. */
+async function deleteSome(tx: Tx, id: string): Promise<boolean> {
+  await requireTag(tx, id);
+  if ((await stripTag(tx, id, CONTACTS_PER_WRITE)) === CONTACTS_PER_WRITE) return false;
   await tx.db.deleteFrom('tags').where('id', '=', id).execute();
   tx.emit('tag.removed', id);
+  return true;
+}
+
+/** In short writes, since one for 50,000 contacts would hold up the inbox for seconds. If cut short, ask again. */
+export async function deleteTag(database: Database, workspaceId: string, id: string): Promise<void> {
+  let isGone = false;
+  while (!isGone) isGone = await database.write(workspaceId, (tx) => deleteSome(tx, id), 'background');
 }

@@ -31,11 +31,11 @@ export async function summarizeContact(db: Db, contact: ContactRow): Promise<Con
   };
 }
 
-/** Call while the contacts still have the tag. No event goes out for each conversation: phones apply the tag's own. */
-export async function dropTagFromConversations({ db }: Tx, tagId: string): Promise<void> {
+/** No event goes out for each conversation: phones apply the tag's own. */
+export async function dropTagFromConversations({ db }: Tx, tagId: string, contactIds: string[]): Promise<void> {
   await db
     .updateTable('conversations')
     .set({ tagIds: sql`replace("tagIds", ${tagEntry(tagId)}, '')` })
-    .where('contactId', 'in', db.selectFrom('contactTags').select('contactId').where('tagId', '=', tagId))
+    .where('contactId', 'in', contactIds)
     .execute();
 }
