@@ -16,7 +16,7 @@ interface ThreadMessage {
   text: string;
 }
 
-export interface DraftRequest {
+interface DraftRequest {
   contactName: string;
   /** Oldest first. */
   messages: ThreadMessage[];

@@ -9,7 +9,7 @@ import { interpret, UNDETERMINED } from './interpreter';
 import type { LanguageTools } from './languageTools';
 import type { Ticket } from './worker/modelProcess';
 
-export interface TranslationOrder {
+interface TranslationOrder {
   workspaceId: string;
   message: MessageRow;
   target: string;

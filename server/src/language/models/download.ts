@@ -17,7 +17,7 @@ interface RemoteFile {
   bytes: number;
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   hubUrl: string;
   folder: string;
   signal: AbortSignal;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { startStandIn } from '../../testing/standIn';
 
-export interface HubStandIn {
+interface HubStandIn {
   /** The value for `HF_ENDPOINT`. */
   url: string;
   /** Files by model id and name. Any other gets a 404. */

@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { replyJson, startStandIn } from '../../testing/standIn';
 
-export interface LlmRequest {
+interface LlmRequest {
   authorization: string | undefined;
   model: string | undefined;
   /** The system prompt. */

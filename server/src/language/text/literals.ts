@@ -26,7 +26,7 @@ const CURRENCY = String.raw`(?:R|US|MX)?\p{Sc}|\b(?:USD|EUR|GBP|BRL|MXN|INR|IDR|
 const CURRENCY_WORD = '[Ee]uro|[Dd][oó]l|[Pp]eso|[Pp]ound|[Rr]eais|[Rr]up|евро|руб|元|円';
 const PRICE = String.raw`(?:${CURRENCY})\s?${NUMBER}|${NUMBER}(?:\s?(?:${CURRENCY})|(?=\s?(?:${CURRENCY_WORD})))`;
 const PHONE = String.raw`\+\d(?:[ ()-]{0,2}\d){6,}`;
-const CODE = String.raw`#[A-Za-z-]*\d[\w-]*|\b[A-Za-z]+(?:-[A-Z]+)*-?\d\w*(?:[-/][A-Z\d]+)*|\b\d+-?[A-Z]+\d[A-Z\d-]*`;
+const CODE = String.raw`#[A-Za-z-]*\d[\w-]*|\b[A-Za-z]+(?:-[A-Z]+){0,8}-?\d\w*(?:[-/][A-Z\d]+)*|\b\d+-?[A-Z]+\d[A-Z\d-]*`;
 /** One or two digits are a count, which the sentence's grammar depends on. */
 const LONG_NUMBER = String.raw`(?=\d{3}|\d\d?[.,:/-]\d)${NUMBER}`;
 

@@ -6,7 +6,7 @@ export interface ChatTurn {
   content: string;
 }
 
-export interface Ranking {
+interface Ranking {
   /** The likeliest first. */
   candidates: { lang: string; score: number }[];
   reliable: boolean;

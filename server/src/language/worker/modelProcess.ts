@@ -10,7 +10,7 @@ export interface Ticket {
   signal?: AbortSignal;
 }
 
-export interface ProcessSettings {
+interface ProcessSettings {
   /** The operating system's priority, from 0 (the server's own) to 19 (the lowest). */
   niceness: number;
   entry?: URL;
