@@ -16,7 +16,7 @@ export interface PickedImage {
 }
 
 export type ImageProblem = 'denied' | 'unreadable' | 'too_large';
-export type PickOutcome = { status: 'picked'; image: PickedImage } | { status: 'cancelled' | ImageProblem };
+type PickOutcome = { status: 'picked'; image: PickedImage } | { status: 'cancelled' | ImageProblem };
 
 export interface PickOptions {
   longestSide?: number;

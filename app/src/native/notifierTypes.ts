@@ -1,6 +1,6 @@
 export type AlertPermission = 'granted' | 'undecided' | 'denied' | 'unsupported';
 
-export interface LocalNotification {
+interface LocalNotification {
   /** A later notification for the same conversation replaces the earlier. The test alert has none. */
   conversationId?: string;
   title: string;

@@ -10,7 +10,7 @@ import { useIsOffline } from './useSynced';
 
 const SEARCH_DELAY_MS = 100;
 
-export interface ContactList extends Load {
+interface ContactList extends Load {
   rows: Contact[];
   hasMore: boolean;
   more: Pager;

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useLoad, type Load } from './useLoad';
 
-export interface Fetched<Data> extends Load {
+interface Fetched<Data> extends Load {
   /** Stays while `reload` runs, and is undefined again when `read` changes. */
   data: Data | undefined;
 }

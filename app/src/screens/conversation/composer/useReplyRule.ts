@@ -4,7 +4,7 @@ import { useNow } from '../../../hooks/useNow';
 const MINUTE_MS = 60_000;
 const WARN_AT_MINUTES = 4 * 60;
 
-export interface ReplyRule {
+interface ReplyRule {
   blocked: boolean;
   notice?: string;
 }

@@ -1,7 +1,7 @@
 import { onSameDay } from '../../../lib/time';
 import type { ThreadMessage } from '../../../store';
 
-export type Divider = { divider: 'day'; id: string; time: string } | { divider: 'unread'; id: string };
+type Divider = { divider: 'day'; id: string; time: string } | { divider: 'unread'; id: string };
 
 /** Messages are listed as they are, so that one which has not changed is not drawn again. */
 export type ThreadItem = ThreadMessage | Divider;
