@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type Scheme = 'light' | 'dark';
-export type AppearanceChoice = Scheme | 'system';
+type AppearanceChoice = Scheme | 'system';
 
 export const useAppearance = create<{ choice: AppearanceChoice }>()(
   persist(() => ({ choice: 'system' as AppearanceChoice }), {

@@ -23,7 +23,6 @@ export const lightPalette = {
   onFill: '#ffffff',
 
   accent: brand.blue,
-  accentIdle: '#b9dafa',
   accentText: '#2563eb',
   accentSoft: '#eff6ff',
   danger: '#dc2626',
@@ -60,7 +59,6 @@ export const darkPalette: Palette = {
   secondText: '#cbd5e1',
   faintText: '#a8b5c8',
 
-  accentIdle: '#334155',
   accentText: '#7db4fb',
   accentSoft: '#1b3263',
   dangerText: '#fca5a5',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, space, usePalette, type ColorRole } from '../theme';
 import { Icon } from './Icon';
+import { PILL_FACE } from './pillFace';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -33,6 +34,7 @@ interface Props {
   pill?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  deliberate?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,13 +48,14 @@ export function Button(props: Props): ReactElement {
       label={label}
       onPress={props.onPress}
       disabled={disabled || busy}
+      deliberate={props.deliberate}
       aria-busy={busy}
       style={[styles.target, props.style]}
     >
       <View
         style={[
           styles.face,
-          styles[size],
+          !small && styles[size],
           pill && styles.pill,
           fill && { backgroundColor: colors[fill] },
           border && { borderWidth: 1, borderColor: colors[border] },
@@ -70,18 +73,9 @@ export function Button(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
-  face: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    borderRadius: radii.field,
-  },
-  small: { minHeight: 34, paddingHorizontal: space.md, borderRadius: radii.pill },
-  regular: { minHeight: 46 },
-  large: { minHeight: 50 },
+  face: { ...PILL_FACE, paddingVertical: space.xs },
+  regular: { minHeight: 46, paddingHorizontal: space.lg, borderRadius: radii.field },
+  large: { minHeight: 50, paddingHorizontal: space.lg, borderRadius: radii.field },
   pill: { borderRadius: radii.pill },
   title: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radii, space, themedStyles } from '../theme';
+import { themedStyles } from '../theme';
 import { Icon } from './Icon';
+import { PILL_FACE } from './pillFace';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -49,15 +50,9 @@ export function Chip(props: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   target: { maxWidth: '100%' },
   face: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: 34,
-    paddingHorizontal: space.md,
+    ...PILL_FACE,
     borderWidth: 1,
     borderColor: colors.cardBorder,
-    borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radii, space, themedStyles } from '../theme';
@@ -36,7 +36,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
   if (!needed) return null;
 
   // That is how people put the keyboard away, and it must not cost them what they typed.
-  const tapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+  const tapOutside = (): void => (KeyboardController.isVisible() ? void KeyboardController.dismiss() : onClose());
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>

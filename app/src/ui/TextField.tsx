@@ -73,6 +73,6 @@ const useStyles = themedStyles((colors) => ({
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.dangerText },
   input: { flex: 1, minHeight: TAP_SIZE, paddingVertical: 11, paddingEnd: space.md },
-  multiline: { maxHeight: 280, textAlignVertical: 'top' },
+  multiline: { maxHeight: 286, lineHeight: 22, textAlignVertical: 'top' },
   tall: { minHeight: 84 },
 }));

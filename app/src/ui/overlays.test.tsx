@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { renderUi } from '../testing/render';
 import { Button, confirm, Sheet, Text, toast } from '.';
 
@@ -67,15 +67,14 @@ test('a question asked as its sheet closes can still be answered', async () => {
 
 test('a tap outside a sheet puts the keyboard away first, and only then closes it', () => {
   const onClose = jest.fn();
-  const dismiss = jest.spyOn(Keyboard, 'dismiss');
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
   renderUi(
     <Sheet visible title="Edit" onClose={onClose}>
       <Text>Inside</Text>
     </Sheet>,
   );
   fireEvent.press(screen.getByTestId('sheet-backdrop'));
-  expect(dismiss).toHaveBeenCalled();
+  expect(KeyboardController.dismiss).toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
   fireEvent.press(screen.getByTestId('sheet-backdrop'));
   expect(onClose).toHaveBeenCalled();

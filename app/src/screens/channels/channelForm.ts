@@ -11,7 +11,7 @@ import { readList, readNumber } from '../../lib/typedInput';
 
 type Typed = string | boolean;
 
-export interface ChannelValues {
+interface ChannelValues {
   label: string;
   settings: Record<string, Typed>;
 }

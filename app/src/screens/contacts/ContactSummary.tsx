@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   text: { alignSelf: 'stretch' },
   company: { marginTop: -space.xs },
   actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
-  reach: { alignSelf: 'stretch', justifyContent: 'center' },
+  reach: { alignSelf: 'stretch', justifyContent: 'center', marginHorizontal: -space.sm },
 });

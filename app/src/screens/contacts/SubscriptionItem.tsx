@@ -33,7 +33,7 @@ async function unsubscribe({ contactId, flowId, flowName, state }: FlowSubscript
 }
 
 export function SubscriptionItem({ subscription }: { subscription: FlowSubscription }): ReactElement {
-  const { contactId, flowId, state, channelType, stepNumber, nextStepAt } = subscription;
+  const { contactId, flowId, state, channelType, holdReason, stepNumber, nextStepAt } = subscription;
   const styles = useStyles();
   const colors = usePalette();
   const { attempt, busy } = useAttempt();
@@ -67,7 +67,7 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
           <Text variant="hint" color="faintText">
             {channelType
               ? CHANNEL_NAMES[channelType]
-              : !finished && (hasSent ? 'In a teammate’s chat' : 'Goes to their latest chat')}
+              : !finished && holdReason !== 'noChannel' && (hasSent ? 'In a teammate’s chat' : 'In their latest chat')}
           </Text>
         </View>
         {finished && flow?.active && (
@@ -77,6 +77,7 @@ export function SubscriptionItem({ subscription }: { subscription: FlowSubscript
             icon={RotateCcw}
             variant="soft"
             size="small"
+            deliberate
             disabled={busy}
             onPress={() => attempt(() => call(endpoints.restartSubscription, { params: { id: contactId, flowId } }))}
           />

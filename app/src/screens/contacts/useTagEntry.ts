@@ -6,7 +6,7 @@ import { toast } from '../../ui';
 
 const ALREADY_TAGGED = 'This contact already has this tag';
 
-export interface TagEntry {
+interface TagEntry {
   text: string;
   setText: (text: string) => void;
   problem: string | undefined;

@@ -7,7 +7,7 @@ import { splitWait, WAIT_UNITS, type WaitUnit } from './waitUnits';
 type FlowFields = z.output<typeof flowFieldsSchema>;
 
 /** A step of any type, as typed. */
-export interface StepRow {
+interface StepRow {
   /** The server's id. It goes back with each edit, so that subscribers keep their place. */
   stepId: string | undefined;
   type: FlowStep['type'];

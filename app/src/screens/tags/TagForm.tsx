@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useSubmit } from '../../hooks/useSubmit';
 import { call, useTags } from '../../store';
-import { Button, ErrorText, FormField } from '../../ui';
+import { Button, ErrorText, FormField, toast } from '../../ui';
 import { ColorChoice, leastUsedColor } from './TagColors';
 
 /** Edits `tag`, or creates one. */
@@ -16,6 +16,8 @@ export function TagForm({ tag, onSaved }: { tag?: Tag; onSaved: () => void }): R
   });
   const { submit, busy, problem } = useSubmit(form, async (body) => {
     await (tag ? call(endpoints.updateTag, { params: { id: tag.id }, body }) : call(endpoints.createTag, { body }));
+    // In a long or searched list, its row may be out of sight.
+    toast.success('Tag saved');
     onSaved();
   });
 

@@ -6,7 +6,7 @@ import { customRow, DETAIL_LABELS, DETAILS, isBlank, type ContactValues, type De
 export type FieldKey = Detail | `custom:${string}`;
 
 /** A custom field that a contact lacks has no entry. */
-export type FieldMap = Map<FieldKey, string>;
+type FieldMap = Map<FieldKey, string>;
 
 const CUSTOM = 'custom:';
 const customKey = (name: string): FieldKey => `${CUSTOM}${name.trim()}`;
@@ -36,7 +36,7 @@ export function typedFields(values: ContactValues): FieldMap {
   ]);
 }
 
-export function differingKeys(a: FieldMap, b: FieldMap): FieldKey[] {
+function differingKeys(a: FieldMap, b: FieldMap): FieldKey[] {
   return [...new Set([...a.keys(), ...b.keys()])].filter((key) => a.get(key) !== b.get(key));
 }
 
@@ -63,7 +63,7 @@ export function withField(values: ContactValues, key: FieldKey, value: string | 
   return { ...values, customFields: rows.map((one) => (one === row ? { ...one, value } : one)) };
 }
 
-export interface CatchUp {
+interface CatchUp {
   values: ContactValues;
   /** What changed, but for the fields that already read the same in the form. */
   news: { key: FieldKey; contested: boolean }[];

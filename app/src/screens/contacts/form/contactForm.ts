@@ -19,7 +19,7 @@ export const DETAIL_LABELS = {
 export type Detail = keyof typeof DETAIL_LABELS;
 export const DETAILS = Object.keys(DETAIL_LABELS) as Detail[];
 
-export interface CustomRow {
+interface CustomRow {
   /** Stays through renames and live updates, so that the row's input keeps its focus. */
   rowId: number;
   name: string;

@@ -9,7 +9,7 @@ import { toast } from '../../../ui';
 import { catchUp, changesToSend, hasEdits, storedFields, typedFields, withField, type FieldKey } from './contactEdits';
 import { contactFormSchema, DETAILS, valuesOf, type ContactForm, type ContactValues } from './contactForm';
 
-export interface TeammateChange {
+interface TeammateChange {
   key: FieldKey;
   /** Undefined for a custom field that they removed. */
   value: string | undefined;
@@ -25,7 +25,7 @@ export interface Conflict {
   dismiss: () => void;
 }
 
-export interface ContactEditor extends Submission {
+interface ContactEditor extends Submission {
   form: ContactForm;
   edited: boolean;
   cancel: () => void;
