@@ -1,4 +1,4 @@
-// Redraws docs/screenshots from the demo, in the web build. Run `npm run build` first.
+// Redraws docs/screenshots from the demo, in the web build. Run `npm run build` first, or name another build's folder.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium, type Browser, type Page } from '@playwright/test';
@@ -66,7 +66,7 @@ const demo = await startDemo(
     LLM_URL: model.url,
     LLM_MODEL: 'stand-in',
   },
-  { assetsDir: path.join(ROOT, 'dist') },
+  { assetsDir: path.resolve(process.argv[2] ?? path.join(ROOT, 'dist')) },
 );
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
