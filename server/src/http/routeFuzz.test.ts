@@ -1,6 +1,7 @@
 import { endpoints, errorReplySchema, type Endpoint } from '@live-chat-crm/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { smppChannel, startSmsc } from '../channels/smpp/testing/startSms';
 import { JUNK, mutantsOf } from '../testing/mutants';
 import type { TestServer } from '../testing/testServer';
 import { OTHER_ROUTES } from './testing/routeTable';
@@ -138,4 +139,20 @@ test.each(Object.keys(OTHER_ROUTES).filter((route) => !/realtime|socket/.test(ro
 test.each(['login', 'createContact', 'markRead', 'uploadImage'] as const)('%s takes any kind of body', async (name) => {
   const url = addressOf(endpoints[name].path, sampleRequest(name, records));
   for (const body of ODD_BODIES) await expectOrderly(endpoints[name], url, body);
+});
+
+test.each([
+  ['whatsapp', 'meta', { accountId: '1#', accessToken: 'a', appSecret: 'b', verifyToken: 'c', humanAgent: true }],
+  ['telegram', 'telegram', { botToken: '1#:a', mode: 'polling', webhookSecret: 'a' }],
+  ['sms', 'smpp', { systemId: 'id#', password: 'a', sender: '+442079460958', tls: false, perSecond: 5 }],
+])('a %s channel on %s takes awkward settings', async (type, transport, sample) => {
+  // The address is left whole, so that the server connects to nothing but the stand-in.
+  const { host, port } = smppChannel((await startSmsc()).port).settings;
+  for (const [run, mutate] of fc.sample(mutantsOf([sample], AWKWARD), SAMPLING).entries()) {
+    const body = JSON.stringify({ type, transport, label: 'Fuzzed', settings: { ...mutate(run), host, port } });
+    await expectOrderly(endpoints.createChannel, endpoints.createChannel.path, ['application/json', body]);
+  }
+  const { items } = await server.admin.call(endpoints.listChannels, { query: { limit: 100 } });
+  for (const { id } of items.filter((channel) => channel.transport === transport))
+    await server.admin.call(endpoints.disconnectChannel, { params: { id } });
 });

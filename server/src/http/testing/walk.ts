@@ -9,10 +9,11 @@ export type RouteName = keyof typeof endpoints;
 export const ROUTE_NAMES = Object.keys(endpoints) as RouteName[];
 export const PICTURE = await plainPng();
 
-/** A server whose translations and drafts come from a stand-in. */
+/** A server whose translations and drafts come from a stand-in, which also answers Meta's and Telegram's calls with 404. */
 export async function startWalk() {
   const llm = await startLlmStandIn();
-  const server = await TestServer.start({ env: { LLM_URL: llm.url, TRANSLATOR: 'llm' } });
+  const providers = { META_API_URL: llm.url, INSTAGRAM_API_URL: llm.url, TELEGRAM_API_URL: llm.url };
+  const server = await TestServer.start({ env: { ...providers, LLM_URL: llm.url, TRANSLATOR: 'llm' } });
   return { llm, server, stop: () => Promise.all([server.stop(), llm.close()]) };
 }
 
