@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { link, mkdir, mkdtemp, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -52,6 +52,8 @@ export async function createBackup(config: Config, target: string): Promise<void
       `There is nothing to back up in ${config.dataDir}: set the server's DATA_DIR and DATABASE_URL`,
     );
   }
+  if (statSync(target, { throwIfNoEntry: false })?.isDirectory())
+    throw new OperatorError(`${target} is a folder: name the file to write, such as crm.tar.gz`);
   const partial = `${target}.partial`;
   const output = await open(partial, 'w', 0o600).catch((error: Error) => {
     throw new OperatorError(`Cannot write the backup: ${error.message}`);

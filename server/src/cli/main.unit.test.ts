@@ -97,6 +97,7 @@ test('backup runs beside the server, and restore brings the workspace up in anot
   const { token, user } = await setUp(server, await server.setupCode(), 'ada@example.com');
   const file = path.join(first.folder, 'backup.tar.gz');
 
+  expect(await first.run(['backup', first.folder])).toMatchObject(refusal('.* is a folder'));
   expect(await first.run(['backup', file])).toMatchObject({ code: 0, stderr: '' });
   expect(await second.run(['restore', file])).toMatchObject({ code: 0, stderr: '' });
 
