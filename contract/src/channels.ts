@@ -19,7 +19,7 @@ export const CHANNEL_NAMES: Record<ChannelType, string> = {
 const settingsSchema = z.record(z.string(), z.unknown());
 
 /** Something that an admin copies elsewhere: a webhook address, a snippet, a page to open. */
-export const channelLinkSchema = z.object({
+const channelLinkSchema = z.object({
   kind: z.enum(['webhook', 'snippet', 'tryPage']),
   label: z.string(),
   value: z.string(),
@@ -41,7 +41,7 @@ export const channelSchema = z.object({
 export type Channel = z.infer<typeof channelSchema>;
 
 /** One input of a transport's settings form. The value of a `list` is an array of strings. */
-export const settingFieldSchema = z.object({
+const settingFieldSchema = z.object({
   key: z.string(),
   label: z.string(),
   kind: z.enum(['text', 'secret', 'url', 'number', 'switch', 'choice', 'list']),
@@ -52,7 +52,7 @@ export const settingFieldSchema = z.object({
 });
 export type SettingField = z.infer<typeof settingFieldSchema>;
 
-export const transportInfoSchema = z.object({
+const transportInfoSchema = z.object({
   name: z.string(),
   label: z.string(),
   description: z.string(),
@@ -68,7 +68,7 @@ export const newChannelBody = z.object({
   settings: settingsSchema.default({}),
 });
 
-export const channelChangesBody = z.object({
+const channelChangesBody = z.object({
   label: newChannelBody.shape.label.optional(),
   settings: settingsSchema.optional().describe('Merged into the stored ones; null clears one. Reconnects the channel'),
 });

@@ -84,10 +84,10 @@ export type ContactFields = z.output<typeof contactFieldsSchema>;
 export const newContactBody = contactFieldsSchema
   .partial()
   .extend({ name: contactFieldsSchema.shape.name, id: newRecordId });
-export const contactChangesBody = contactFieldsSchema.partial().extend({ updatedAt: z.iso.datetime({ offset: true }) });
+const contactChangesBody = contactFieldsSchema.partial().extend({ updatedAt: z.iso.datetime({ offset: true }) });
 export const contactConflictSchema = errorReplySchema.extend({ contact: contactSchema });
 
-export const mergePreviewSchema = z.object({
+const mergePreviewSchema = z.object({
   contact: contactSchema.describe('As it would be after the merge'),
   conversationCount: z.number(),
   subscriptionCount: z.number(),

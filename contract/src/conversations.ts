@@ -3,7 +3,7 @@ import { channelTypeSchema } from './channels';
 import { defineEndpoints } from './endpoint';
 import { idField, pageOf, pageQuery, searchField, syncedPageOf, timeField } from './fields';
 
-export const conversationStatusSchema = z.enum(['open', 'closed']);
+const conversationStatusSchema = z.enum(['open', 'closed']);
 export type ConversationStatus = z.infer<typeof conversationStatusSchema>;
 
 export const conversationSchema = z.object({
@@ -29,10 +29,10 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export const inboxTabSchema = z.enum(['mine', 'unassigned', 'all']);
+const inboxTabSchema = z.enum(['mine', 'unassigned', 'all']);
 export type InboxTab = z.infer<typeof inboxTabSchema>;
 
-export const inboxQuery = pageQuery.extend({
+const inboxQuery = pageQuery.extend({
   tab: inboxTabSchema.default('all'),
   status: conversationStatusSchema.optional().describe('Open by default, or both with `q`'),
   channels: z
@@ -53,7 +53,7 @@ export type InboxQuery = z.output<typeof inboxQuery>;
 export const tabCountsSchema = z.object({ mine: z.number(), unassigned: z.number(), all: z.number() });
 export type TabCounts = z.infer<typeof tabCountsSchema>;
 
-export const conversationChangesBody = z
+const conversationChangesBody = z
   .object({ assigneeId: idField.nullable(), status: conversationStatusSchema })
   .partial();
 export type ConversationChanges = z.infer<typeof conversationChangesBody>;

@@ -16,7 +16,7 @@ const stepId = idField
   .optional()
   .describe('Given by the server. Send it back in an edit, so that subscribers keep their place');
 
-export const flowStepSchema = z.discriminatedUnion('type', [
+const flowStepSchema = z.discriminatedUnion('type', [
   z.object({
     id: stepId,
     type: z.literal('send'),
@@ -33,7 +33,7 @@ export const flowStepSchema = z.discriminatedUnion('type', [
 ]);
 export type FlowStep = z.infer<typeof flowStepSchema>;
 
-export const flowTriggerSchema = z.discriminatedUnion('type', [
+const flowTriggerSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['manual', 'newContact']) }),
   z.object({
     type: z.literal('keyword'),
@@ -57,7 +57,7 @@ export const flowFieldsSchema = z.object({
 export const flowSchema = flowFieldsSchema.extend({ id: z.string(), workspaceId: z.string() });
 export type SmartFlow = z.infer<typeof flowSchema>;
 
-export const holdReasonSchema = z.enum(['paused', 'windowClosed', 'noChannel', 'optedOut', 'flowOff', 'suspended']);
+const holdReasonSchema = z.enum(['paused', 'windowClosed', 'noChannel', 'optedOut', 'flowOff', 'suspended']);
 export type HoldReason = z.infer<typeof holdReasonSchema>;
 
 export const subscriptionSchema = z.object({

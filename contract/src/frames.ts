@@ -16,7 +16,7 @@ export const SIGNED_OUT_CLOSE_CODE = 4401;
 const seq = z.number();
 
 /** Frames from the event log. Each is filled in when sent, so it may be newer than its `seq`, never older. */
-export const eventFrameSchema = z.discriminatedUnion('type', [
+const eventFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.created'), seq, message: messageSchema, conversation: conversationSchema }),
   z.object({ type: z.literal('message.updated'), seq, message: messageSchema }),
   z.object({ type: z.literal('message.removed'), seq, messageId: z.string(), conversationId: z.string() }),
@@ -37,7 +37,7 @@ export const eventFrameSchema = z.discriminatedUnion('type', [
 ]);
 export type EventFrame = z.infer<typeof eventFrameSchema>;
 
-export const alertFrameSchema = z.object({
+const alertFrameSchema = z.object({
   type: z.literal('alert'),
   conversationId: z.string(),
   reason: z.enum(['message', 'assigned']),

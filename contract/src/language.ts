@@ -33,24 +33,24 @@ export const LANGUAGE_NAMES: Record<string, string> = {
   zh: 'Chinese',
 };
 
-export const translationSchema = z.object({ text: z.string(), sourceLang: z.string(), alreadyInLanguage: z.boolean() });
+const translationSchema = z.object({ text: z.string(), sourceLang: z.string(), alreadyInLanguage: z.boolean() });
 export type Translation = z.infer<typeof translationSchema>;
 
 /** The 503 of a model that is on its way: ask again shortly. */
 export const modelLoadingSchema = errorReplySchema.extend({ progress: z.number().min(0).max(1) });
 
-export const translateBody = z.object({
+const translateBody = z.object({
   messageId: idField,
   targetLang: languageField.optional().describe("The caller's `translateLang` by default"),
   sourceLang: languageField.optional().describe('Corrects the detected language'),
 });
 
-export const translateDraftBody = z.object({
+const translateDraftBody = z.object({
   text: requiredText('Text', LIMITS.messageText),
   targetLang: languageField,
 });
 
-export const draftBody = z.object({
+const draftBody = z.object({
   contactName: boundedText('Name', 200),
   messages: z
     .array(z.object({ direction: directionSchema, text: textField }))

@@ -6,11 +6,11 @@ import { LIMITS } from './limits';
 export const directionSchema = z.enum(['in', 'out', 'bot', 'system']);
 export type Direction = z.infer<typeof directionSchema>;
 
-export const messageStatusSchema = z.enum(['sending', 'sent', 'delivered', 'failed']);
+const messageStatusSchema = z.enum(['sending', 'sent', 'delivered', 'failed']);
 export type MessageStatus = z.infer<typeof messageStatusSchema>;
 
 /** What a system message says, as data, so that the app shows times in the reader's zone. */
-export const noteSchema = z.discriminatedUnion('kind', [
+const noteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('paused'), until: timeField }),
   z.object({ kind: z.literal('assigned'), assigneeId: z.string().nullable() }),
   z.object({ kind: z.enum(['resumed', 'closed', 'reopened', 'optedOut', 'optedIn']) }),
@@ -18,7 +18,7 @@ export const noteSchema = z.discriminatedUnion('kind', [
 ]);
 export type Note = z.infer<typeof noteSchema>;
 
-export const attachmentKindSchema = z.enum(['image', 'video', 'audio', 'file']);
+const attachmentKindSchema = z.enum(['image', 'video', 'audio', 'file']);
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 export const attachmentSchema = z.object({
@@ -68,7 +68,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const newMessageBody = z
+const newMessageBody = z
   .object({
     id: idField.describe("The client's own id, usually a UUID: a repeat returns the same message"),
     text: textField.max(LIMITS.messageText, `A message can have at most ${LIMITS.messageText} characters`).default(''),
@@ -80,7 +80,7 @@ export const newMessageBody = z
   });
 export type NewMessage = z.output<typeof newMessageBody>;
 
-export const newNoteBody = z.object({ id: idField, text: requiredText('A note', LIMITS.messageText) });
+const newNoteBody = z.object({ id: idField, text: requiredText('A note', LIMITS.messageText) });
 
 export const messageEndpoints = defineEndpoints({
   listMessages: {

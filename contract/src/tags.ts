@@ -8,7 +8,7 @@ export const TAG_COLORS = ['#2563eb', '#f59e0b', '#10b981', '#ef4444', '#8b5cf6'
 export const tagSchema = z.object({ id: z.string(), workspaceId: z.string(), name: z.string(), color: z.string() });
 export type Tag = z.infer<typeof tagSchema>;
 
-export const countedTagSchema = tagSchema.extend({ contactCount: z.number() });
+const countedTagSchema = tagSchema.extend({ contactCount: z.number() });
 export type CountedTag = z.infer<typeof countedTagSchema>;
 
 /** Two names with one key are the same tag. */

@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 export const roleSchema = z.enum(['agent', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
-export const availabilitySchema = z.enum(['online', 'away']);
+const availabilitySchema = z.enum(['online', 'away']);
 export type Availability = z.infer<typeof availabilitySchema>;
 
 export const userSchema = z.object({
@@ -33,7 +33,7 @@ export const workspaceSchema = z.object({
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
 
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const displayName = requiredText('Name', LIMITS.name);
@@ -76,7 +76,7 @@ export const workspaceBody = z
   .partial();
 
 /** `url` is `/app/invite?code=…` or `/app/reset?code=…`; a set-up link is `/app/setup?code=…`. */
-export const oneTimeLinkSchema = z.object({ code: z.string(), url: z.string(), expiresAt: timeField });
+const oneTimeLinkSchema = z.object({ code: z.string(), url: z.string(), expiresAt: timeField });
 export type OneTimeLink = z.infer<typeof oneTimeLinkSchema>;
 
 export const teamEndpoints = defineEndpoints({
