@@ -1,6 +1,7 @@
 import { CHANNEL_NAMES, type BodyOf, type ChannelType, type endpoints } from '@live-chat-crm/contract';
 import { z } from 'zod';
 import { SECOND } from '../clock';
+import { requireRoom } from '../db/requireRoom';
 import type { ChannelRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, invalid, parseInput } from '../http/apiError';
@@ -63,14 +64,8 @@ async function requireOwnAccount(services: Services, tx: Tx, row: ChannelRow): P
 }
 
 async function requireRoomForChannel({ db, workspaceId }: Tx): Promise<void> {
-  const connected = await db
-    .selectFrom('channels')
-    .select('id')
-    .where('workspaceId', '=', workspaceId)
-    .where('sealedSettings', 'is not', null)
-    .execute();
-  if (connected.length >= MOST_CHANNELS)
-    throw new ApiError('conflict', `A workspace can have at most ${MOST_CHANNELS} connected channels`);
+  const all = db.selectFrom('channels').where('workspaceId', '=', workspaceId);
+  await requireRoom(all.where('sealedSettings', 'is not', null), MOST_CHANNELS, 'connected channels');
 }
 
 export async function createChannel(

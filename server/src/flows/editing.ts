@@ -4,9 +4,10 @@ import { HOUR, SECOND } from '../clock';
 import { findTag } from '../contacts/tags';
 import { newId } from '../db/ids';
 import { findRepeat } from '../db/repeats';
+import { requireRoom } from '../db/requireRoom';
 import { flag } from '../db/tables';
 import type { Tx } from '../db/tx';
-import { ApiError, invalid } from '../http/apiError';
+import { invalid } from '../http/apiError';
 import { toSmartFlow, type Flow } from './flows';
 import type { FlowRow } from './rows';
 import { identifySteps } from './stepIds';
@@ -58,8 +59,7 @@ async function prepareSave(tx: Tx, before: EditableFlow, changes: FlowChanges): 
 export async function createFlow(tx: Tx, { id, ...fields }: NewFlow): Promise<SmartFlow> {
   const repeat = await findRepeat(tx, 'flows', id);
   if (repeat) return toSmartFlow(repeat);
-  const others = await tx.db.selectFrom('flows').select('id').where('workspaceId', '=', tx.workspaceId).execute();
-  if (others.length >= MOST_FLOWS) throw new ApiError('conflict', `A workspace can have at most ${MOST_FLOWS} flows`);
+  await requireRoom(tx.db.selectFrom('flows').where('workspaceId', '=', tx.workspaceId), MOST_FLOWS, 'flows');
   const blank: EditableFlow = {
     id: id ?? newId(),
     workspaceId: tx.workspaceId,

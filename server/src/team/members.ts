@@ -1,5 +1,6 @@
 import { tidyEmail, type User } from '@live-chat-crm/contract';
 import { newId } from '../db/ids';
+import { requireRoom } from '../db/requireRoom';
 import type { Db, UserRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, notFound } from '../http/apiError';
@@ -74,14 +75,8 @@ export function emailTaken(): ApiError {
 }
 
 export async function requireFreeSeat({ db, workspaceId }: Tx): Promise<void> {
-  const members = await db
-    .selectFrom('users')
-    .select('id')
-    .where('workspaceId', '=', workspaceId)
-    .where('removedAt', 'is', null)
-    .execute();
-  if (members.length >= MOST_MEMBERS)
-    throw new ApiError('conflict', `A workspace can have at most ${MOST_MEMBERS} members`);
+  const members = db.selectFrom('users').where('workspaceId', '=', workspaceId).where('removedAt', 'is', null);
+  await requireRoom(members, MOST_MEMBERS, 'members');
 }
 
 export async function addMember(
