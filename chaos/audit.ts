@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints, type Conversation } from '@live-chat-crm/contract';
 import { eventually } from '../server/src/testing/eventually';
 import { findBreaches, findDrift, inboundOf, isUnconfirmed, outboundOf, type Chat } from './history';
@@ -6,7 +7,8 @@ import type { Stage } from './stage';
 import { addressIn } from './traffic';
 
 /** Longer than the longest wait between two tries of a send. */
-const CALM_DOWN_MS = 90_000;
+const STANDSTILL_MS = 90_000;
+const LOOK_EVERY_MS = 500;
 
 async function fetchConversations({ admin }: Stage): Promise<Conversation[]> {
   const conversations: Conversation[] = [];
@@ -40,18 +42,24 @@ function hasSettled(chat: Chat): boolean {
   );
 }
 
-/** Waits until nothing is under way and every socket has caught up. It asks nothing that would wake a worker. */
+/**
+ * Waits until nothing is under way and every socket has caught up, for as long as the event log keeps moving. It only
+ * reads, so it wakes no worker that has overslept.
+ */
 async function fetchWhenCalm(stage: Stage, chats: Chat[], listeners: Listener[]): Promise<Map<string, object>> {
-  return eventually(async () => {
-    const seq = await stage.admin.latestSeq();
+  const latestSeq = (): Promise<number> => eventually(() => stage.admin.latestSeq());
+  let last = { seq: -1, since: 0 };
+  for (; ; await sleep(LOOK_EVERY_MS)) {
+    const seq = await latestSeq();
     for (const listener of listeners) listener.ping();
-    const records = await fetchEverything(stage, chats);
+    if (seq !== last.seq) {
+      last = { seq, since: Date.now() };
+      continue;
+    }
+    const records = await eventually(() => fetchEverything(stage, chats));
     const isCalm = chats.every(hasSettled) && listeners.every(({ upTo }) => upTo === seq);
-    return isCalm && seq === (await stage.admin.latestSeq()) && records;
-  }, CALM_DOWN_MS).catch(() => {
-    stage.breaches.push('The installation never came to rest');
-    return fetchEverything(stage, chats);
-  });
+    if (seq === (await latestSeq()) && (isCalm || Date.now() - last.since > STANDSTILL_MS)) return records;
+  }
 }
 
 function countMessages(stage: Stage, chat: Chat): void {

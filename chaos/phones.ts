@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { Dice } from './dice';
 import type { Stage } from './stage';
 
@@ -31,6 +31,11 @@ export class Phones extends EventEmitter {
     const screen = this.screens.get(address) ?? { received: [], refused: [] };
     this.screens.set(address, screen);
     return screen;
+  }
+
+  /** Faults are spaced by sends and not by time, so a slow machine makes a run longer and no easier. */
+  async awaitOffers(count: number): Promise<void> {
+    for (let seen = 0; seen < count; seen++) await once(this, 'offer', { signal: this.stage.over });
   }
 
   /** A provider that is given an id drops a repeat of it. */

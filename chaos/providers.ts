@@ -17,6 +17,9 @@ const HTTP_STATUS: Record<Verdict, number> = { taken: 200, unanswered: 504, down
 /** "Message queue full" and "Invalid destination address". */
 const SMPP_STATUS: Record<Verdict, number> = { taken: 0, unanswered: 0, down: 0x14, refused: 0x0b };
 
+/** More than one poll brings, and little enough for the run to end soon after its faults do. */
+const LONGEST_BACKLOG = 150;
+
 /** Posts until it is acknowledged, at times twice at once. */
 async function gateway(stage: Stage, phones: Phones): Promise<Provider> {
   const dice = stage.dice.fork('redelivery');
@@ -52,7 +55,10 @@ async function telegram(stage: Stage, phones: Phones): Promise<Provider> {
   return {
     inboundIds: true,
     idempotent: false,
-    write: (address, text) => standIn.push({ message: telegramMessage(++messageId, text, Number(address)) }),
+    async write(address, text) {
+      while (standIn.pending.length > LONGEST_BACKLOG) await stage.beforeRetry();
+      await standIn.push({ message: telegramMessage(++messageId, text, Number(address)) });
+    },
   };
 }
 

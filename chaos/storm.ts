@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { databaseFaults } from './databaseFaults';
 import type { ServerNode } from './harness/serverNode';
@@ -18,13 +17,11 @@ async function restart(stage: Stage, node: ServerNode): Promise<void> {
   while (!(await node.start().catch(() => null))) await stage.beforeRetry();
 }
 
-/** Each kill waits for a send to be under way, so a slow machine makes a run longer and no easier. */
 async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<void> {
   const dice = stage.dice.fork('kills');
   for (let done = 0; done < kills; done++) {
     const node = dice.pick(stage.installation.nodes);
-    await dice.pauseUpTo(2000);
-    await once(phones, 'offer', { signal: stage.over });
+    await phones.awaitOffers(10 + dice.below(70));
     if (dice.below(2) === 0) await dice.pauseUpTo(100);
     await node.kill();
     stage.count('Fault: kill -9');
@@ -33,11 +30,10 @@ async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<v
 }
 
 /** One round: each of the database's faults once, in a drawn order. */
-async function breakDatabase(stage: Stage, round: number, hangs: boolean): Promise<void> {
+async function breakDatabase(stage: Stage, phones: Phones, round: number, hangs: boolean): Promise<void> {
   const dice = stage.dice.fork(`database ${round}`);
   for (const [name, fault] of dice.shuffle(Object.entries(databaseFaults(stage.installation, dice, hangs)))) {
-    await dice.pauseUpTo(2500);
-    stage.over.throwIfAborted();
+    await phones.awaitOffers(1 + dice.below(40));
     await fault(() => sleep(200 + dice.below(1000), undefined, { signal: stage.over }));
     stage.count(`Fault: database, ${name}`);
   }
@@ -61,7 +57,7 @@ export async function rage(
 ): Promise<void> {
   let isKilling = true;
   async function breakDatabaseMeanwhile(): Promise<void> {
-    for (let round = 0; isKilling; round++) await breakDatabase(stage, round, hangs);
+    for (let round = 0; isKilling; round++) await breakDatabase(stage, phones, round, hangs);
     stage.isStormy = false;
   }
   await Promise.all([

@@ -10,12 +10,16 @@ const REGULARS_PER_PROVIDER = 4;
 const FIRST_ADDRESS = 447_700_900_000;
 const KEYWORD = 'catalogue';
 const FLOW_TEXTS = ['Step one', 'Step two', 'Step three'];
-/** An agent waits when this many replies are still to arrive, so that the run ends soon after its faults do. */
-const LONGEST_QUEUE = 3;
+/** An agent slows down when this many replies have not arrived, so that the run ends soon after its faults do. */
+const LONG_QUEUE = 3;
 
 /** Every inbound text starts with its writer's address. */
 export function addressIn(text: string): string {
   return text.replace(/ .*/, '');
+}
+
+function isBehind({ replies, received }: Chat): boolean {
+  return replies.length - replies.indexOf(received.at(-1) ?? '') > LONG_QUEUE;
 }
 
 /** Customers, agents and a flow. Regulars chat with an agent throughout; newcomers each start the flow. */
@@ -57,7 +61,7 @@ export class Traffic {
     );
     this.actors.push(
       () => writing.pauseUpTo(400).then(() => this.write(provider, chat, `says ${chat.written.length}`)),
-      () => replying.pauseUpTo(1200).then(() => this.reply(chat, id)),
+      () => replying.pauseUpTo(isBehind(chat) ? 6000 : 1000).then(() => this.reply(chat, id)),
     );
   }
 
@@ -82,8 +86,7 @@ export class Traffic {
     chat.written.push(text);
   }
 
-  private async reply({ replies, received }: Chat, id: string): Promise<void> {
-    if (replies.length - replies.indexOf(received.at(-1) ?? '') > LONGEST_QUEUE) return;
+  private async reply({ replies }: Chat, id: string): Promise<void> {
     const body = { id: randomUUID(), text: `Reply ${replies.length}` };
     await this.stage.insist(() => this.stage.admin.attempt(endpoints.sendMessage, { params: { id }, body }));
     replies.push(body.text);
