@@ -23,7 +23,7 @@ test('pages neither repeat nor drop a contact, in any script and with equal or e
     '\uffe6',
     'हिन्दी',
     '"\\',
-    '\u200f',
+    '\u200fשרה',
     'ﷺ'.repeat(100),
   ];
   for (const name of names) await book.tag((await book.create(name, { company: 'ﷺ'.repeat(200) })).id, tag.id);

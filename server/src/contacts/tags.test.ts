@@ -102,7 +102,7 @@ test('other writes get their turn while a tag leaves many contacts', async () =>
   });
 
   const deleted = deleteTag(database, workspaceId, id);
-  const meanwhile = await database.write(workspaceId, (tx) => requireTag(tx, id), 'background');
+  const meanwhile = await database.write(workspaceId, (tx) => requireTag(tx, id), 'tagDeletion');
   await deleted;
 
   expect(meanwhile.contactCount).toBe(10);

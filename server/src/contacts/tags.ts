@@ -105,5 +105,5 @@ async function deleteSome(tx: Tx, id: string): Promise<boolean> {
 /** In short writes, since one for 50,000 contacts would hold up the inbox for seconds. If cut short, ask again. */
 export async function deleteTag(database: Database, workspaceId: string, id: string): Promise<void> {
   let isGone = false;
-  while (!isGone) isGone = await database.write(workspaceId, (tx) => deleteSome(tx, id), 'background');
+  while (!isGone) isGone = await database.write(workspaceId, (tx) => deleteSome(tx, id), 'tagDeletion');
 }

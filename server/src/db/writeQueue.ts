@@ -4,32 +4,44 @@ const BACKGROUND_WRITES_PER_COMMIT = 8;
 /** An agent's reply takes two commits to leave: one stores it, and the next claims it. */
 const MOST_COMMITS_OVERTAKING = 2;
 
-/** A background write is one that no person waits for, such as a campaign's. Other writes may overtake it. */
-export type Lane = 'foreground' | 'background';
+/** Each long job writes in a background lane of its own. Writes keep their order only within a lane. */
+export type Lane = 'foreground' | 'flowSteps' | 'botSends' | 'tagDeletion';
 
 /** A workspace's waiting writes. The foreground goes first, but never for long, so that a flood stops no campaign. */
 export class WriteQueue<Write> {
-  private readonly lanes: Record<Lane, Write[]> = { foreground: [], background: [] };
+  private readonly foreground: Write[] = [];
+  /** The lanes that have writes waiting, in the order of their turns. */
+  private readonly background = new Map<Lane, Write[]>();
   private overtaken = 0;
 
   get isEmpty(): boolean {
-    return this.lanes.foreground.length + this.lanes.background.length === 0;
+    return this.foreground.length === 0 && this.background.size === 0;
   }
 
   add(lane: Lane, write: Write): void {
-    this.lanes[lane].push(write);
+    const writes = lane === 'foreground' ? this.foreground : this.background.get(lane);
+    if (writes) writes.push(write);
+    else this.background.set(lane, [write]);
   }
 
   /** The writes that share the next commit. */
   takeBatch(): Write[] {
-    const { foreground, background } = this.lanes;
-    if (background.length === 0) return foreground.splice(0, WRITES_PER_COMMIT);
-    const mayOvertake = foreground.length > 0 && this.overtaken < MOST_COMMITS_OVERTAKING;
-    this.overtaken = mayOvertake ? this.overtaken + 1 : 0;
-    return mayOvertake ? foreground.splice(0, WRITES_PER_COMMIT) : background.splice(0, BACKGROUND_WRITES_PER_COMMIT);
+    const [next] = this.background;
+    if (!next || (this.foreground.length > 0 && this.overtaken < MOST_COMMITS_OVERTAKING)) {
+      if (next) this.overtaken += 1;
+      return this.foreground.splice(0, WRITES_PER_COMMIT);
+    }
+    const [lane, writes] = next;
+    const batch = writes.splice(0, BACKGROUND_WRITES_PER_COMMIT);
+    this.overtaken = 0;
+    this.background.delete(lane);
+    if (writes.length > 0) this.background.set(lane, writes);
+    return batch;
   }
 
   takeAll(): Write[] {
-    return Object.values(this.lanes).flatMap((writes) => writes.splice(0));
+    const writes = [this.foreground.splice(0), ...this.background.values()].flat();
+    this.background.clear();
+    return writes;
   }
 }

@@ -80,7 +80,7 @@ async function runAlone({ database, log }: Services, { id, workspaceId }: Subscr
 async function runWorkspace(services: Services, workspaceId: string): Promise<void> {
   const { database, clock } = services;
   try {
-    await database.write(workspaceId, runSomeDue, 'background');
+    await database.write(workspaceId, runSomeDue, 'flowSteps');
   } catch (err) {
     if (isOutage(err)) throw err;
     for (const subscription of await findDue(database.read, workspaceId, clock.now()))

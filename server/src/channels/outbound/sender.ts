@@ -90,7 +90,7 @@ export class Sender {
   private async send(message: DueMessage): Promise<void> {
     const { isHeld, line } = this.tenure;
     if (!isHeld) return;
-    const lane = message.direction === 'bot' ? 'background' : 'foreground';
+    const lane = message.direction === 'bot' ? 'botSends' : 'foreground';
     if (line)
       return deliver(
         { services: this.services, line, lane, aborted: this.aborted, awaitTurn: () => this.awaitTurn(line, message) },
