@@ -11,6 +11,7 @@ import {
 import type { Database } from '../db/database';
 import { newId } from '../db/ids';
 import { readCursor, textCursor, toPage } from '../db/paging';
+import { requireRoom } from '../db/requireRoom';
 import type { Db, TagRow } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { ApiError, notFound } from '../http/apiError';
@@ -72,12 +73,11 @@ async function claimName(tx: Tx, id: string, name: string): Promise<Pick<TagRow,
 export async function createTag(tx: Tx, { name, color }: TagFields): Promise<TagRow> {
   const id = newId();
   const naming = await claimName(tx, id, name);
-  const { count } = await tx.db
-    .selectFrom('tags')
-    .select((row) => row.fn.countAll<number>().as('count'))
-    .where('workspaceId', '=', tx.workspaceId)
-    .executeTakeFirstOrThrow();
-  if (count >= MOST_TAGS) throw new ApiError('conflict', `A workspace can have at most ${MOST_TAGS} tags`);
+  const count = await requireRoom(
+    tx.db.selectFrom('tags').where('workspaceId', '=', tx.workspaceId),
+    MOST_TAGS,
+    'tags',
+  );
 
   const nextColor = TAG_COLORS[count % TAG_COLORS.length] ?? TAG_COLORS[0];
   const row: TagRow = { id, workspaceId: tx.workspaceId, ...naming, color: color ?? nextColor, contactCount: 0 };
