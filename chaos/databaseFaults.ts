@@ -6,7 +6,7 @@ import type { Dice } from './dice';
 import type { Installation } from './harness/installation';
 
 /** Breaks the database for as long as `lasting` takes, and mends it. */
-export type DatabaseFault = (lasting: () => Promise<void>) => Promise<void>;
+type DatabaseFault = (lasting: () => Promise<void>) => Promise<void>;
 
 function sqliteFaults({ nodes, sqliteFile }: Installation): Record<string, DatabaseFault> {
   function limitFileSize(bytes: string): void {

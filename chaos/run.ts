@@ -16,7 +16,7 @@ export interface Plan extends Weather {
   seed: string;
 }
 
-export type Report = Pick<Stage, 'counts' | 'breaches'>;
+type Report = Pick<Stage, 'counts' | 'breaches'>;
 
 /** The storm waits for the server's progress, so a server that makes none would hold it up for ever. */
 function unlessStuck(phones: Phones, storm: Promise<unknown>): Promise<unknown> {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { eventually } from '../server/src/testing/eventually';
 import { databaseFaults } from './databaseFaults';
-import type { ServerNode } from './harness/serverNode';
 import type { Listener } from './listener';
 import type { Phones } from './phones';
 import type { Stage } from './stage';
@@ -11,11 +11,7 @@ export interface Weather {
   hangs: boolean;
 }
 
-/** Like a supervisor, it tries again: a node does not start while its database is down. */
-async function restart(stage: Stage, node: ServerNode): Promise<void> {
-  stage.over.throwIfAborted();
-  while (!(await node.start().catch(() => null))) await stage.beforeRetry();
-}
+const RESTART_WITHIN_MS = 120_000;
 
 async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<void> {
   const dice = stage.dice.fork('kills');
@@ -25,17 +21,22 @@ async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<v
     if (dice.below(2) === 0) await dice.pauseUpTo(100);
     await node.kill();
     stage.count('Fault: kill -9');
-    await restart(stage, node);
+    // Like a supervisor, it tries again: a node does not start while its database is down.
+    await eventually(() => stage.over.aborted || node.start(), RESTART_WITHIN_MS);
   }
 }
 
-/** One round: each of the database's faults once, in a drawn order. */
-async function breakDatabase(stage: Stage, phones: Phones, round: number, hangs: boolean): Promise<void> {
-  const dice = stage.dice.fork(`database ${round}`);
-  for (const [name, fault] of dice.shuffle(Object.entries(databaseFaults(stage.installation, dice, hangs)))) {
-    await phones.awaitOffers(1 + dice.below(40));
-    await fault(() => sleep(200 + dice.below(1000), undefined, { signal: stage.over }));
-    stage.count(`Fault: database, ${name}`);
+/** Goes round the database's faults in a drawn order: all of them once, and on until `isDone`. */
+async function breakDatabase(stage: Stage, phones: Phones, hangs: boolean, isDone: () => boolean): Promise<void> {
+  const dice = stage.dice.fork('database');
+  const faults = Object.entries(databaseFaults(stage.installation, dice, hangs));
+  for (let round = 0; ; round++) {
+    for (const [name, fault] of dice.shuffle(faults)) {
+      if (round > 0 && isDone()) return;
+      await phones.awaitOffers(1 + dice.below(40));
+      await fault(() => sleep(200 + dice.below(1000), undefined, { signal: stage.over }));
+      stage.count(`Fault: database, ${name}`);
+    }
   }
 }
 
@@ -55,14 +56,10 @@ export async function rage(
   listeners: Listener[],
   { kills, hangs }: Weather,
 ): Promise<void> {
-  let isKilling = true;
-  async function breakDatabaseMeanwhile(): Promise<void> {
-    for (let round = 0; isKilling; round++) await breakDatabase(stage, phones, round, hangs);
-    stage.isStormy = false;
-  }
+  let hasKilled = false;
   await Promise.all([
-    killNodes(stage, phones, kills).then(() => (isKilling = false)),
-    breakDatabaseMeanwhile(),
+    killNodes(stage, phones, kills).then(() => (hasKilled = true)),
+    breakDatabase(stage, phones, hangs, () => hasKilled).then(() => (stage.isStormy = false)),
     cutSockets(stage, listeners),
   ]);
 }

@@ -39,7 +39,7 @@ async function checkServer() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
-  await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
+  await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos', '--maxWorkers', '2']);
   await check('Installed package', ['node', 'scripts/check-package.mjs']);
 }
 

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
-export interface Build {
+interface Build {
   cli: string;
   remove(): Promise<void>;
 }
