@@ -22,7 +22,7 @@ async function killNodes(stage: Stage, phones: Phones, kills: number): Promise<v
     await node.kill();
     stage.count('Fault: kill -9');
     // Like a supervisor, it tries again: a node does not start while its database is down.
-    await eventually(() => stage.over.aborted || node.start(), RESTART_WITHIN_MS);
+    await eventually(async () => stage.over.aborted || node.start(), RESTART_WITHIN_MS);
   }
 }
 
