@@ -14,6 +14,7 @@ const blocked = reply('x', 'failed', 'Blocked');
 
 const HONEST: Chat = {
   address: 'Ana',
+  provider: 'Telegram',
   inboundIds: true,
   idempotent: false,
   written: ['a', 'b'],
@@ -50,7 +51,7 @@ test.for<[string, Partial<Chat>]>([
   ['"x" failed needlessly: Blocked', { thread: [a, blocked, b, y], received: ['y'] }],
   ['"x" failed needlessly: Delivery unconfirmed', { idempotent: true, thread: [a, unconfirmed, b, y] }],
 ])('a doctored history is caught: %s', ([breach, doctored]) => {
-  expect(findBreaches({ ...HONEST, ...doctored })).toEqual([`Ana: ${breach}`]);
+  expect(findBreaches({ ...HONEST, ...doctored })).toEqual([`Ana on Telegram: ${breach}`]);
 });
 
 test('a socket that missed a record, kept a removed one or holds a stale one has drifted', () => {

@@ -14,6 +14,7 @@ export type Stored = Pick<Message, 'direction' | 'text' | 'status' | 'failureRea
 /** All that passed between one customer and the workspace. No text is used twice in a chat. */
 export interface Chat extends Guarantees {
   address: string;
+  provider: string;
   /** What the customer wrote and the server acknowledged, in order. */
   written: string[];
   /** What an agent sent and the server acknowledged, or what a flow owes, in order. */
@@ -73,7 +74,7 @@ export function findBreaches(chat: Chat): string[] {
     ...compare(chat.replies, textsOf(outbound), 'queued'),
     ...compare(distinct(textsOf(outbound.filter(mustHaveArrived))), chat.received, 'received'),
     ...outbound.flatMap((reply) => findWrongStatus(chat, reply)),
-  ].map((breach) => `${chat.address}: ${breach}`);
+  ].map((breach) => `${chat.address} on ${chat.provider}: ${breach}`);
 }
 
 /** Each record that a socket's frames left different from a fresh fetch. */

@@ -9,6 +9,7 @@ import type { Stage } from './stage';
 
 /** One channel's far end. It turns the verdict of its phones on each send into its own protocol. */
 export interface Provider extends Guarantees {
+  name: string;
   /** A customer writes. Resolves once the provider has its acknowledgement, or keeps the message until it has. */
   write(address: string, text: string): Promise<void>;
 }
@@ -27,6 +28,7 @@ async function gateway(stage: Stage, phones: Phones): Promise<Provider> {
   stage.installation.atEnd(() => standIn.close());
   standIn.answer = async ({ id, to, text }) => ({ status: HTTP_STATUS[await phones.offer(to, text, id)] });
   return {
+    name: 'the gateway',
     inboundIds: true,
     idempotent: true,
     async write(address, text) {
@@ -53,6 +55,7 @@ async function telegram(stage: Stage, phones: Phones): Promise<Provider> {
       : botError(HTTP_STATUS[verdict], verdict);
   };
   return {
+    name: 'Telegram',
     inboundIds: true,
     idempotent: false,
     async write(address, text) {
@@ -73,6 +76,7 @@ async function smpp(stage: Stage, phones: Phones): Promise<Provider> {
     return SMPP_STATUS[verdict];
   };
   return {
+    name: 'SMPP',
     inboundIds: false,
     idempotent: false,
     async write(source_addr, text) {

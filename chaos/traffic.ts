@@ -73,9 +73,18 @@ export class Traffic {
     });
   }
 
-  private openChat({ inboundIds, idempotent }: Provider, replies: string[]): Chat {
+  private openChat({ name: provider, inboundIds, idempotent }: Provider, replies: string[]): Chat {
     const address = String(FIRST_ADDRESS + this.chats.length);
-    const chat = { address, inboundIds, idempotent, written: [], replies, thread: [], ...this.phones.of(address) };
+    const chat = {
+      address,
+      provider,
+      inboundIds,
+      idempotent,
+      written: [],
+      replies,
+      thread: [],
+      ...this.phones.of(address),
+    };
     this.chats.push(chat);
     return chat;
   }

@@ -67,13 +67,23 @@ async function recordSent(
   if (providerId !== null) await applyHeldUpdates(services, tx, link, providerId);
 }
 
-async function recordFault(errand: Errand, messageId: string, index: number, fault: ProviderError): Promise<void> {
+/** `claimedAt` names the try that met the fault, if it came to one. */
+async function recordFault(
+  errand: Errand,
+  messageId: string,
+  index: number,
+  fault: ProviderError,
+  claimedAt?: number,
+): Promise<void> {
   const { services, line } = errand;
+  const { idempotent } = line.limits;
   await storeOutcome(errand, messageId, async (tx, message) => {
     // A receipt can prove that a part arrived though its send got no answer.
     const hasArrived = (await readParts(tx.db, messageId)).some(({ partIndex }) => partIndex === index);
+    // A node that took over the channel has tried again since, and its try may have reached the customer.
+    const isOutdated = idempotent && claimedAt !== undefined && claimedAt !== message.claimedAt;
     if (hasArrived) await recordSent(errand, tx, message, index, null);
-    else if (message.status === 'sending') await recordFailure(services, tx, message, fault, line.limits.idempotent);
+    else if (message.status === 'sending' && !isOutdated) await recordFailure(services, tx, message, fault, idempotent);
   });
   if (fault.kind === 'credentials') await reportHealth(services, line.link, fault.message);
 }
@@ -98,14 +108,14 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
       return recordFault(errand, message.id, index, new ProviderError('permanent', 'The image could not be read'));
     if (!(await errand.awaitTurn())) return;
     const place = { index, count: plan.length };
-    const conversation = await services.database.write(
+    const claim = await services.database.write(
       link.workspaceId,
       (tx) => claimPart(services, tx, message, place, limits.idempotent),
       errand.lane,
     );
-    if (!conversation) return;
+    if (!claim) return;
 
-    const { address: to, lastInboundAt } = conversation;
+    const { address: to, lastInboundAt } = claim.conversation;
     const part: OutboundPart = {
       ...place,
       messageId: message.id,
@@ -118,7 +128,7 @@ export async function deliver(errand: Errand, message: MessageRow): Promise<void
       lastInboundAt,
     };
     const outcome = await askProvider(link, (signal) => connection.send(part, signal), PROVIDER_TIMEOUT_MS, aborted);
-    if (outcome instanceof ProviderError) return recordFault(errand, message.id, index, outcome);
+    if (outcome instanceof ProviderError) return recordFault(errand, message.id, index, outcome, claim.at);
     await storeOutcome(errand, message.id, (tx, stored) => recordSent(errand, tx, stored, index, outcome));
   }
   await reportHealth(services, link, null);

@@ -112,7 +112,7 @@ export async function claimPart(
   { id: messageId, position }: MessageRow,
   part: { index: number; count: number },
   idempotent: boolean,
-): Promise<ConversationRow | null> {
+): Promise<{ at: number; conversation: ConversationRow } | null> {
   const message = await findMessage(tx.db, messageId);
   // A flow may have withdrawn it since it was read, and queued new text under the same id.
   if (message?.status !== 'sending' || message.position !== position) return null;
@@ -134,7 +134,7 @@ export async function claimPart(
     .set({ claimedAt: tx.now, partCount: part.count })
     .where('id', '=', messageId)
     .execute();
-  return conversation;
+  return { at: tx.now, conversation };
 }
 
 /** Records that the provider has a part. A receipt or an echo may have done so first. */
