@@ -1,6 +1,7 @@
 import { CONTACT_LIMITS, foldForSearch, LIMITS, type Contact } from '@live-chat-crm/contract';
 import { isoTime } from '../clock';
 import { newId } from '../db/ids';
+import { insertRow, updateRow } from '../db/prepared';
 import type { ContactRow, Db } from '../db/tables';
 import type { Tx } from '../db/tx';
 import { notFound } from '../http/apiError';
@@ -122,7 +123,7 @@ export async function insertContact(tx: Tx, values: ContactValues): Promise<Cont
     updatedAt: tx.now,
     revision: tx.emit('contact.updated', id),
   };
-  await tx.db.insertInto('contacts').values(row).execute();
+  await insertRow(tx.db, 'contacts', row);
   await recountFieldNames(tx, [], fieldNamesOf(row));
   return row;
 }
@@ -136,7 +137,7 @@ export async function changeContact(tx: Tx, before: ContactRow, changes: Partial
     updatedAt: Math.max(tx.now, before.updatedAt + 1),
     revision: tx.emit('contact.updated', before.id),
   };
-  await tx.db.updateTable('contacts').set(columns).where('id', '=', before.id).execute();
+  await updateRow(tx.db, 'contacts', before.id, columns);
   const after = { ...before, ...columns };
   await recountFieldNames(tx, fieldNamesOf(before), fieldNamesOf(after));
   if (after.searchText !== before.searchText)

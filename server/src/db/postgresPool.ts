@@ -1,10 +1,14 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { PostgresOutage } from './outage';
+import { statementName } from './prepared';
 import type { Db, Tables } from './tables';
 
-/** SQLSTATEs: a lost connection, no resources, a shutdown or time-out, I/O, read-only, a lock or a deadlock. */
-const OUTAGE_STATES = /^(080|53|57|58|25006|25P03|55P03|40)/;
+/**
+ * SQLSTATEs: a lost connection, no resources, a shutdown or time-out, I/O, read-only, a lock, a deadlock,
+ * or a kept plan that a newer node's migration has outdated.
+ */
+const OUTAGE_STATES = /^(080|53|57|58|25006|25P03|55P03|40|0A000)/;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -22,7 +26,8 @@ async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
     throw new PostgresOutage(error);
   }
 
-  const query = (text: string, values: unknown[]): Promise<unknown> => client.query(text, values).catch(explain);
+  const query = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query({ text, values, name: statementName(text) }).catch(explain);
   return { query: query as PostgresPoolClient['query'], release: () => client.release(isSpoilt) };
 }
 

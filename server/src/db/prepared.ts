@@ -10,6 +10,13 @@ class Slot {
   constructor(readonly index: number) {}
 }
 
+const statementNames = new Map<string, string>();
+
+/** A prepared query's name, under which PostgreSQL keeps its plan. */
+export function statementName(text: string): string | undefined {
+  return statementNames.get(text);
+}
+
 /**
  * For a query that runs for every message or request: building one costs more than running it, so it is built once.
  * `build` must pass its arguments to the query as they are, and never look at them.
@@ -22,6 +29,7 @@ export function prepared<Args extends Value[], Row>(build: (db: Db, ...args: Arg
     if (!query) {
       query = build(db, ...(args.map((_, index) => new Slot(index)) as unknown as Args)).compile();
       byDialect.set(executor.adapter, query);
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `prepared_${statementNames.size}`);
     }
     const parameters = query.parameters.map((value) => (value instanceof Slot ? args[value.index] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;

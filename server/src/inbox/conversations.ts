@@ -132,7 +132,7 @@ export async function saveConversation(
   revision: number,
 ): Promise<ConversationRow> {
   const after = { ...before, ...changes, revision };
-  await updateRow(tx.db, 'conversations', before.id, { ...changes, revision });
+  await updateRow(tx.db, 'conversations', before.id, { revision, ...changes });
   if (after.status !== before.status || after.assigneeId !== before.assigneeId) {
     await adjustOpenCount(tx, before, -1);
     await adjustOpenCount(tx, after, 1);

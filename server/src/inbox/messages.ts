@@ -86,33 +86,29 @@ function emitMessageEvent(
   return tx.emit(type, id, { conversationId } satisfies MessageEventDetail);
 }
 
-const BLANK_MESSAGE = {
-  senderUserId: null,
-  senderName: null,
-  attachment: null,
-  mediaHash: null,
-  failureReason: null,
-  translations: null,
-  sourceLang: null,
-  note: null,
-  reaction: null,
-  editedAt: null,
-  unsent: 0,
-  providerId: null,
-  queuedAt: null,
-  nextAttemptAt: null,
-  attempts: 0,
-  claimedAt: null,
-  partCount: null,
-  subscriptionId: null,
-  stepId: null,
-} as const;
-
 function newMessage(tx: Tx, conversation: ConversationRow, draft: MessageDraft): MessageRow {
   const id = draft.id ?? newId();
   const seq = emitMessageEvent(tx, 'message.created', id, conversation.id);
   return {
-    ...BLANK_MESSAGE,
+    senderUserId: null,
+    senderName: null,
+    attachment: null,
+    mediaHash: null,
+    failureReason: null,
+    translations: null,
+    sourceLang: null,
+    note: null,
+    reaction: null,
+    editedAt: null,
+    unsent: 0,
+    providerId: null,
+    queuedAt: null,
+    nextAttemptAt: null,
+    attempts: 0,
+    claimedAt: null,
+    partCount: null,
+    subscriptionId: null,
+    stepId: null,
     createdAt: tx.now,
     ...draft,
     id,
@@ -142,7 +138,7 @@ export async function appendMessage(
   changes: Partial<ConversationRow> = {},
 ): Promise<{ message: MessageRow; conversation: ConversationRow }> {
   const message = await insertMessage(tx, before, draft);
-  const activity = { ...changes, ...activityAfter(tx, message) };
+  const activity = Object.assign(activityAfter(tx, message), changes);
   return { message, conversation: await saveConversation(tx, before, activity, message.position) };
 }
 

@@ -47,12 +47,12 @@ export async function receiveMessage(
   channel: InboxChannel,
   incoming: Incoming,
 ): Promise<Arrival> {
-  const { conversation: before, ...novelty } = await placeSender(tx, channel, incoming.customer);
+  const { conversation: before, isNewConversation, isNewContact } = await placeSender(tx, channel, incoming.customer);
   const draft = toDraft(tx, incoming);
   const { message, conversation } = await appendMessage(
     tx,
     before,
-    { ...draft, direction: 'in', status: 'delivered' },
+    { direction: 'in', status: 'delivered', ...draft },
     {
       status: 'open',
       unreadCount: before.unreadCount + 1,
@@ -60,7 +60,8 @@ export async function receiveMessage(
     },
   );
   const arrival: Arrival = {
-    ...novelty,
+    isNewConversation,
+    isNewContact,
     isFirstInbound: before.lastInboundAt === null,
     message,
     conversation: await applyOptOutWords(tx, conversation, message.text),
