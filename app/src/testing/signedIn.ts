@@ -12,7 +12,7 @@ afterEach(async () => {
 });
 
 /** Points the real stores and sync at a fake server. */
-export function connectTo(server: FakeServer) {
+function connectTo(server: FakeServer) {
   network.value = true;
   Object.assign(device, {
     createCall: () => server.call,
