@@ -1,5 +1,6 @@
 import { endpoints } from '@live-chat-crm/contract';
 import { button, expect, expectAccessible, test } from './support';
+import { signIn } from './support/app';
 import { addTag, field, openContact, openSetting, shownText } from './support/contacts';
 
 test('an admin builds a flow, and its keyword starts it', async ({ page, server, gateway }) => {
@@ -79,4 +80,12 @@ test("an open contact shows a hold as soon as an agent's reply or an admin's swi
   await expect(shownText(page, 'Paused by an agent')).toBeVisible();
   await server.admin.call(endpoints.updateFlow, { params: { id: flow.id }, body: { active: false } });
   await expect(shownText(page, 'This flow is switched off')).toBeVisible();
+});
+
+test('a link to a flow or a channel that the workspace lacks says so', async ({ page, server }) => {
+  await signIn(page, server);
+  for (const kind of ['flow', 'channel']) {
+    await page.goto(`${server.url}/app/${kind}s/edit?${kind}Id=gone`);
+    await expect(page.getByText(`This workspace has no such ${kind}`)).toBeVisible();
+  }
 });

@@ -2,6 +2,7 @@ import { CHANNEL_NAMES, endpoints, type Channel, type ChannelType, type Transpor
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { explain } from '../../api';
+import { MissingRecord } from '../../components/MissingRecord';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { ScreenProps } from '../../navigation/routes';
@@ -70,6 +71,7 @@ export function ChannelEditorScreen({ route }: ScreenProps<'ChannelEditor'>): Re
   const { data: transports, error, reload } = useFetched(readTransports);
 
   let content = error === null ? <SkeletonRows count={3} /> : <ErrorView message={explain(error)} onRetry={reload} />;
+  if (channelId && !channel) content = <MissingRecord kind="channel" />;
   if (transports && channel) content = <EditChannel channel={channel} transports={transports} />;
   if (transports && !channelId) content = <ConnectChannel type={type} transports={transports} />;
 

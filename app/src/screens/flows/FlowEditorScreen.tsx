@@ -3,6 +3,7 @@ import { endpoints, type SmartFlow } from '@live-chat-crm/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { MissingRecord } from '../../components/MissingRecord';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SaveBar } from '../../components/SaveBar';
 import { useCreateOnce } from '../../hooks/useCreateOnce';
@@ -10,18 +11,7 @@ import { useFinish } from '../../hooks/useFinish';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { call, useFlows } from '../../store';
-import {
-  Card,
-  ChoiceRow,
-  FormField,
-  FormScroll,
-  Header,
-  RowGroup,
-  Screen,
-  SkeletonRows,
-  SwitchRow,
-  toast,
-} from '../../ui';
+import { Card, ChoiceRow, FormField, FormScroll, Header, RowGroup, Screen, SwitchRow, toast } from '../../ui';
 import { flowFormSchema, flowValues, type FlowControl } from './flowForm';
 import { StepsEditor } from './StepsEditor';
 
@@ -113,7 +103,7 @@ export function FlowEditorScreen({ route }: ScreenProps<'FlowEditor'>): ReactEle
     <Screen>
       <Header title={flowId ? 'Edit flow' : 'New flow'} />
       <OfflineBanner />
-      {flowId && !flow ? <SkeletonRows count={3} /> : <FlowForm key={flowId} flow={flow} />}
+      {flowId && !flow ? <MissingRecord kind="flow" /> : <FlowForm key={flowId} flow={flow} />}
     </Screen>
   );
 }
