@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 25_000, interval: 20 } } };
 
 export default defineConfig({
   test: {
+    // Tests spend much of their time waiting, and the default of one worker would leave a 2-core machine half idle.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     projects: [
       { test: { ...shared, name: 'sqlite', include: ['{contract,server,widget,e2e}/**/*.test.ts'] } },
       {

@@ -1,7 +1,7 @@
 // `npm run chaos`: see docs/reliability.md.
 import { randomInt } from 'node:crypto';
 import { InvalidArgumentError, Option, program } from 'commander';
-import { buildServer } from './harness/build';
+import { buildServer } from '../server/src/testing/buildServer';
 import { Installation, type DatabaseKind } from './harness/installation';
 import { runChaos, type Plan } from './run';
 

@@ -65,7 +65,7 @@ async function buildWeb(out) {
   for (const file of filesUnder(folder)) if (/\.(js|css|html|json|svg|webmanifest)$/.test(file)) compress(file);
 }
 
-export const BUNDLES = {
+const BUNDLES = {
   server: { title: 'Building the server', sources: ['server/src'], build: buildServer },
   widget: { title: 'Building the webchat widget', sources: ['widget'], build: buildWidget },
   web: { title: 'Building the web app (about a minute)', sources: ['app'], build: buildWeb },

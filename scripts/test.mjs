@@ -30,7 +30,7 @@ const chromium = {
 
 async function checkSources() {
   await check('Lint', ['eslint', '.']);
-  for (const project of ['contract', 'server', 'widget', 'app', 'chaos'])
+  for (const project of ['contract', 'server', 'widget', 'app', 'chaos', 'bench'])
     await check(`Types: ${project}`, ['tsc', '-p', project]);
   await check('Phone bundles and native projects', ['node', 'scripts/check-phone-build.mjs']);
 }
@@ -39,13 +39,13 @@ async function checkServer() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
-  await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos', '--maxWorkers', '2']);
+  await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
   await check('Installed package', ['node', 'scripts/check-package.mjs']);
 }
 
 await installIfNeeded();
 await Promise.all([checkSources(), checkServer()]);
-await check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') });
+await check('App on the ios and android presets', ['jest', '--maxWorkers', '2'], { cwd: path.join(ROOT, 'app') });
 await check('Browser', ['playwright', 'test'], { needs: chromium });
 
 console.log(`Parts: ${tally.passed} passed, ${tally.failed} failed, ${tally.skipped} skipped`);

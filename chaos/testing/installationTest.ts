@@ -1,6 +1,6 @@
 import { test, type TestContext } from 'vitest';
 import { findPostgres } from '../../server/src/testing/postgres';
-import { buildServer } from '../harness/build';
+import { buildServer } from '../../server/src/testing/buildServer';
 import { Installation } from '../harness/installation';
 
 /** A test with an installation that is not yet started, and that stops when the test ends. */

@@ -1,16 +1,17 @@
-import path from 'node:path';
-import { onTestFinished } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { scratchFolder } from '../../language/testing/scratchFolder';
+import { buildServer } from '../../testing/buildServer';
 import { isolatedSettings, launch, readyUrl, setupCodeOf, type Settings } from '../../testing/serverProcess';
 
-const MAIN = path.resolve(import.meta.dirname, '../main.ts');
+const { cli, remove } = await buildServer();
+afterAll(remove);
 
-/** Runs the real program from its sources, with a DATA_DIR that lasts until the test ends. */
+/** Runs the real program, with a DATA_DIR that lasts until the test ends. */
 export function commandLine() {
   const folder = scratchFolder();
 
   function start(args: string[], settings?: Settings) {
-    const program = launch(['--import', 'tsx', MAIN, ...args], { ...isolatedSettings(folder), ...settings });
+    const program = launch([cli, ...args], { ...isolatedSettings(folder), ...settings });
     onTestFinished(async () => void (await program.stop('SIGKILL')));
     return program;
   }
