@@ -57,6 +57,10 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-explicit-any': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-properties': [
+        'error',
+        { object: 'vi', property: 'mock', message: 'Test files share their modules.' },
+      ],
     },
   },
   { files: ['app/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

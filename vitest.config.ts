@@ -1,7 +1,14 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 25_000, interval: 20 } } };
+const shared = {
+  // Files share a worker's modules, since loading the server for each would take longer than most do to run.
+  isolate: false,
+  restoreMocks: true,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 25_000, interval: 20 } },
+};
 
 export default defineConfig({
   test: {

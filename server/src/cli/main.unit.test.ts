@@ -3,12 +3,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { endpoints } from '@live-chat-crm/contract';
 import { Agent, fetch } from 'undici';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../testing/apiClient';
 import { startStandIn } from '../testing/standIn';
 import { PASSWORD } from '../testing/testServer';
 import { codeIn } from '../testing/serverProcess';
+import { buildServer } from '../testing/buildServer';
 import { commandLine } from './testing/commandLine';
+
+const build = await buildServer();
+afterAll(build.remove);
 
 const refusal = (reason: string) => ({ code: 1, stderr: expect.stringMatching(new RegExp(`^${reason}.*\\n$`)) });
 
@@ -18,7 +22,7 @@ function setUp(server: { url: string }, code: string, email: string) {
 }
 
 test('--help names every command', async () => {
-  const { code, stdout } = await commandLine().run(['--help']);
+  const { code, stdout } = await commandLine(build.cli).run(['--help']);
 
   expect(code).toBe(0);
   for (const name of ['serve', 'demo', 'backup', 'restore', 'move-to-postgres', 'setup-link', 'reset-link', 'models'])
@@ -31,7 +35,7 @@ test.each([
   [{ HOST: '0.0.0.0' }, 'HOST=0.0.0.0 would serve plain HTTP to the network: set TLS_CERT'],
   [{ TLS_CERT: 'missing.pem', TLS_KEY: 'missing.key' }, 'TLS_CERT and TLS_KEY must name a PEM certificate'],
 ])('serve with %o gets one clear line', async (settings, reason) => {
-  expect(await commandLine().run(['serve'], settings)).toMatchObject(refusal(reason));
+  expect(await commandLine(build.cli).run(['serve'], settings)).toMatchObject(refusal(reason));
 });
 
 test('a taken port gets one clear line', async () => {
@@ -39,11 +43,11 @@ test('a taken port gets one clear line', async () => {
   onTestFinished(other.close);
   const { port } = new URL(other.url);
 
-  expect(await commandLine().run(['serve'], { PORT: port })).toMatchObject(refusal(`Port ${port} is in use`));
+  expect(await commandLine(build.cli).run(['serve'], { PORT: port })).toMatchObject(refusal(`Port ${port} is in use`));
 });
 
 test('a second server on one SQLite file is refused, and SIGTERM ends the first cleanly', async () => {
-  const cli = commandLine();
+  const cli = commandLine(build.cli);
   const server = await cli.serve();
   const { token } = await setUp(server, await server.setupCode(), 'ada@example.com');
   const socket = await new ApiClient(server, token).connect();
@@ -57,7 +61,7 @@ test('a second server on one SQLite file is refused, and SIGTERM ends the first 
 });
 
 test('TLS_CERT and TLS_KEY turn on HTTPS', async () => {
-  const cli = commandLine();
+  const cli = commandLine(build.cli);
   const tls = { TLS_CERT: path.join(cli.folder, 'cert.pem'), TLS_KEY: path.join(cli.folder, 'key.pem') };
   const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=crm -addext subjectAltName=IP:127.0.0.1'.split(' ');
   execFileSync('openssl', [...request, '-out', tls.TLS_CERT, '-keyout', tls.TLS_KEY], { stdio: 'ignore' });
@@ -73,7 +77,7 @@ test('TLS_CERT and TLS_KEY turn on HTTPS', async () => {
 });
 
 test('setup-link and reset-link print links that work on the running server', async () => {
-  const cli = commandLine();
+  const cli = commandLine(build.cli);
   const server = await cli.serve();
   const nobody = new ApiClient(server);
   await setUp(server, await server.setupCode(), 'ada@example.com');
@@ -88,11 +92,11 @@ test('setup-link and reset-link print links that work on the running server', as
 });
 
 test('a link is refused where there is no database, since it would be dead', async () => {
-  expect(await commandLine().run(['setup-link'])).toMatchObject(refusal('There is no database in'));
+  expect(await commandLine(build.cli).run(['setup-link'])).toMatchObject(refusal('There is no database in'));
 });
 
 test('backup runs beside the server, and restore brings the workspace up in another DATA_DIR', async () => {
-  const [first, second] = [commandLine(), commandLine()];
+  const [first, second] = [commandLine(build.cli), commandLine(build.cli)];
   const server = await first.serve();
   const { token, user } = await setUp(server, await server.setupCode(), 'ada@example.com');
   const file = path.join(first.folder, 'backup.tar.gz');

@@ -1,7 +1,8 @@
-import type * as dns from 'node:dns';
+import dns from 'node:dns';
+import { syncBuiltinESMExports } from 'node:module';
 import { Readable } from 'node:stream';
 import { endpoints } from '@live-chat-crm/contract';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE } from '../../clock';
 import { eventually } from '../../testing/eventually';
 import { startStandIn, type StandInHandler } from '../../testing/standIn';
@@ -11,11 +12,13 @@ import { download, plainPng } from '../testing/pictures';
 import { waitForMessage } from '../testing/threads';
 
 // Every name resolves to loopback, with no query to any resolver.
-vi.mock('node:dns', async (importOriginal) => {
-  const real = await importOriginal<typeof dns>();
-  return {
-    ...real,
-    lookup: (_name: string, options: object, done: () => void) => real.lookup('127.0.0.1', options, done),
+beforeAll(() => {
+  const { lookup } = dns;
+  dns.lookup = (_name, ...rest) => lookup('127.0.0.1', ...rest);
+  syncBuiltinESMExports();
+  return () => {
+    dns.lookup = lookup;
+    syncBuiltinESMExports();
   };
 });
 

@@ -1,13 +1,9 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { scratchFolder } from '../../language/testing/scratchFolder';
-import { buildServer } from '../../testing/buildServer';
 import { isolatedSettings, launch, readyUrl, setupCodeOf, type Settings } from '../../testing/serverProcess';
 
-const { cli, remove } = await buildServer();
-afterAll(remove);
-
 /** Runs the real program, with a DATA_DIR that lasts until the test ends. */
-export function commandLine() {
+export function commandLine(cli: string) {
   const folder = scratchFolder();
 
   function start(args: string[], settings?: Settings) {
