@@ -6,7 +6,8 @@ import {
   type User,
   type Workspace,
 } from '@live-chat-crm/contract';
-import { viewerOf } from '../sync';
+import { loadDirectory, viewerOf, type SyncState } from '../sync';
+import { currentClient } from './session';
 import { useSynced } from './useSynced';
 
 const BY_NAME = new Intl.Collator(undefined, { numeric: true });
@@ -20,6 +21,13 @@ function sortedBy<Item>(items: Item[], name: (item: Item) => string): Item[] {
       [...items].sort((a, b) => BY_NAME.compare(name(a), name(b))),
     );
   return sortedCopies.get(items) as Item[];
+}
+
+/** The state, with the directory fetched first if no live socket has been keeping it current. */
+export async function currentDirectory(): Promise<SyncState> {
+  const { replica } = currentClient();
+  if (replica.state.connection !== 'live') await loadDirectory(replica);
+  return replica.state;
 }
 
 export function useMe(): User {

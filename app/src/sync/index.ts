@@ -1,5 +1,6 @@
 export { SyncClient, type Account } from './client';
 export { openContact } from './contacts';
+export { loadDirectory } from './directory';
 export { changeMessage, mergeContact } from './merge';
 export type { Outgoing } from './outbox';
 export type { OutboxEntry } from './outboxEntry';

@@ -52,9 +52,9 @@ test("a new channel's form is the transport's, keeps what was typed, and shows t
   ]);
 });
 
-test('an edit leaves a blank secret out, clears an emptied setting, and a rename sends no settings', async () => {
+test('an edit sends only what it changed: no settings for a rename, no blank secret, and null for an emptied one', async () => {
   const server = await showEditor({ channelId: channel.id });
-  server.on(endpoints.updateChannel, ({ body }) => ({ ...channel, label: body.label! }));
+  server.on(endpoints.updateChannel, ({ body }) => ({ ...channel, label: body.label ?? 'Shop line' }));
   await type('Name', 'Shop line');
   await press('Save');
   await screen.findByText('Channel saved');
@@ -62,6 +62,6 @@ test('an edit leaves a blank secret out, clears an emptied setting, and a rename
   await press('Save');
   expect(server.requestsTo(endpoints.updateChannel).map(({ body }) => body)).toEqual([
     { label: 'Shop line' },
-    { label: 'Shop line', settings: { port: 2775, tls: true, origins: null } },
+    { settings: { origins: null } },
   ]);
 });

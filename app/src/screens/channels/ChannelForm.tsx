@@ -5,11 +5,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { SaveBar } from '../../components/SaveBar';
 import { useFinish } from '../../hooks/useFinish';
+import { useSharedEdit } from '../../hooks/useSharedEdit';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { call } from '../../store';
 import { Card, ChoiceRow, FormField, FormScroll, RowGroup, toast } from '../../ui';
-import { channelFormSchema, channelValues } from './channelForm';
+import { changesIn, channelFormSchema, channelValues, sharedFields } from './channelForm';
 import { announceStatus } from './ChannelStatus';
 import { SettingInput } from './SettingInput';
 
@@ -37,8 +38,14 @@ export function ChannelForm({ type, transports, channel, above, below }: Props):
       channel,
     ),
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
   const finish = useFinish(isDirty);
+  const changesToSave = useSharedEdit(form, {
+    // A disconnection erases the settings, which the form keeps for connecting again.
+    find: ({ channels }) => channels.find(({ id, disconnected }) => id === channel?.id && !disconnected),
+    valuesOf: (stored) => channelValues(type, fields, stored),
+    fields: sharedFields(fields),
+  });
 
   const submission = useSubmit(form, async ({ label, settings }) => {
     if (!channel) {
@@ -49,9 +56,9 @@ export function ChannelForm({ type, transports, channel, above, below }: Props):
       if (created.lastError === null) toast.success('Channel connected');
       return finish(() => navigation.replace('ChannelEditor', { channelId: created.id }));
     }
-    // Sending settings makes the channel connect again, which a new name does not call for.
-    const reconnects = !isLive || Object.values(dirtyFields.settings ?? {}).some(Boolean);
-    const body = { label, ...(reconnects && { settings }) };
+    const changed = await changesToSave();
+    if (!changed) return;
+    const body = { ...changesIn({ label, settings }, changed), ...(!isLive && { settings }) };
     const saved = await call(endpoints.updateChannel, { params: { id: channel.id }, body });
     form.reset(channelValues(type, fields, saved));
     announceStatus(saved, isLive ? 'Channel saved' : 'Channel connected');

@@ -7,6 +7,8 @@ import {
 } from '@live-chat-crm/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import type { SharedField } from '../../hooks/useSharedEdit';
+import { pick } from '../../lib/changes';
 import { readList, readNumber } from '../../lib/typedInput';
 
 type Typed = string | boolean;
@@ -34,6 +36,16 @@ export function channelValues(type: ChannelType, fields: SettingField[], channel
     label: channel?.label ?? CHANNEL_NAMES[type],
     settings: Object.fromEntries(fields.map((field) => [field.key, asTyped(field, channel?.settings[field.key])])),
   };
+}
+
+export function sharedFields(fields: SettingField[]): SharedField<ChannelValues>[] {
+  return [{ key: 'label', label: 'Name' }, ...fields.map(({ key, label }) => ({ key: `settings.${key}`, label }))];
+}
+
+/** Sending settings makes the channel connect again, which a new name does not call for. */
+export function changesIn({ label, settings }: ChannelBody, changed: string[]): Partial<ChannelBody> {
+  const edited = Object.entries(settings).filter(([key]) => changed.includes(`settings.${key}`));
+  return { ...pick({ label }, changed), ...(edited.length > 0 && { settings: Object.fromEntries(edited) }) };
 }
 
 /** Null clears a setting. */

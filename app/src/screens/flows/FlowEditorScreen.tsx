@@ -8,11 +8,13 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { SaveBar } from '../../components/SaveBar';
 import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFinish } from '../../hooks/useFinish';
+import { useSharedEdit } from '../../hooks/useSharedEdit';
 import { useSubmit } from '../../hooks/useSubmit';
+import { pick } from '../../lib/changes';
 import type { ScreenProps } from '../../navigation/routes';
 import { call, useFlows } from '../../store';
 import { Card, ChoiceRow, FormField, FormScroll, Header, RowGroup, Screen, SwitchRow, toast } from '../../ui';
-import { flowFormSchema, flowValues, type FlowControl } from './flowForm';
+import { FLOW_FIELDS, flowFormSchema, flowValues, type FlowControl } from './flowForm';
 import { StepsEditor } from './StepsEditor';
 
 const TRIGGERS = [
@@ -67,9 +69,22 @@ function FlowForm({ flow }: { flow?: SmartFlow }): ReactElement {
   const { control, formState } = form;
   const finish = useFinish(formState.isDirty);
   const createOnce = useCreateOnce();
+  const changesToSave = useSharedEdit(form, {
+    find: ({ flows }) => flows.find(({ id }) => id === flow?.id),
+    valuesOf: flowValues,
+    fields: FLOW_FIELDS,
+  });
   const submission = useSubmit(form, async (body) => {
-    const update = ({ id }: SmartFlow): Promise<SmartFlow> => call(endpoints.updateFlow, { params: { id }, body });
-    await (flow ? update(flow) : createOnce((id) => call(endpoints.createFlow, { body: { ...body, id } }), update));
+    if (flow) {
+      const changed = await changesToSave();
+      if (!changed) return;
+      await call(endpoints.updateFlow, { params: { id: flow.id }, body: pick(body, changed) });
+    } else {
+      await createOnce(
+        (id) => call(endpoints.createFlow, { body: { ...body, id } }),
+        ({ id }) => call(endpoints.updateFlow, { params: { id }, body }),
+      );
+    }
     toast.success('Flow saved');
     finish(() => navigation.goBack());
   });

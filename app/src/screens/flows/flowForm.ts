@@ -1,6 +1,7 @@
 import { flowFieldsSchema, type FlowStep, type FlowTrigger, type SmartFlow } from '@live-chat-crm/contract';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import type { SharedField } from '../../hooks/useSharedEdit';
 import { readList, readNumber } from '../../lib/typedInput';
 import { splitWait, WAIT_UNITS, type WaitUnit } from './waitUnits';
 
@@ -55,6 +56,20 @@ export function flowValues(flow?: SmartFlow): FlowValues {
     steps: flow?.steps.map(toRow) ?? [blankStep('send')],
   };
 }
+
+export const FLOW_FIELDS: SharedField<FlowValues>[] = [
+  { key: 'name', label: 'Name' },
+  { key: 'description', label: 'Description' },
+  { key: 'active', label: 'Active' },
+  { key: 'stopOnReply', label: 'Stop on reply' },
+  {
+    key: 'trigger',
+    label: 'Starts',
+    read: ({ trigger, keywords }) => (trigger === 'keyword' ? readList(keywords) : trigger),
+  },
+  // Without ids, or a save whose reply was lost would pass for a teammate's once its new steps had theirs.
+  { key: 'steps', label: 'Steps', read: ({ steps }) => steps.map((row) => toStep({ ...row, stepId: undefined })) },
+];
 
 /** Moves a fault from the contract's field to the input that it was typed in. */
 function placeFault({ path, message }: z.core.$ZodIssue): { path: PropertyKey[]; message: string } {

@@ -1,4 +1,5 @@
 import { contactFieldsSchema, type ContactFields } from '@live-chat-crm/contract';
+import { differingKeys } from '../../../lib/changes';
 import { customRow, DETAIL_LABELS, DETAILS, isBlank, type ContactValues, type Detail } from './contactForm';
 
 // Two versions of a contact are compared one field at a time, and each custom field counts as one.
@@ -34,10 +35,6 @@ export function typedFields(values: ContactValues): FieldMap {
     ...DETAILS.map((key) => [key, tidied(key)] as const),
     ...rows.map(({ name, value }) => [customKey(name), value.trim()] as const),
   ]);
-}
-
-function differingKeys(a: FieldMap, b: FieldMap): FieldKey[] {
-  return [...new Set([...a.keys(), ...b.keys()])].filter((key) => a.get(key) !== b.get(key));
 }
 
 export function hasEdits(values: ContactValues, base: ContactFields): boolean {
