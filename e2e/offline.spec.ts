@@ -72,7 +72,11 @@ test('a cold start with no network shows the banner, the inbox, and the thread a
   await expect(bubble(page, 'Written meanwhile')).toBeVisible();
 });
 
-test('an image and a text queued offline outlast a restart, and go out in order', async ({ page, server, gateway }) => {
+test('an image outlasts a restart as a draft and in the queue, and goes out in order', async ({
+  page,
+  server,
+  gateway,
+}) => {
   await gateway.write('José', 'Hola');
   await signIn(page, server);
   await openAndGoOffline(page);
@@ -82,10 +86,15 @@ test('an image and a text queued offline outlast a restart, and go out in order'
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Attach image' }).click();
   await (await choosing).setFiles({ name: 'shirt.png', mimeType: 'image/png', buffer });
-  await expect(page.getByRole('button', { name: 'Remove image' })).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain('draftImage');
+  await waitUntilCached(page, 'Hola');
+
+  await restartOffline(page, server);
+  await expect(inboxRow(page, 'José')).toContainText('Draft:Photo');
+  await inboxRow(page, 'José').click();
+  await expect(button(page, 'Remove image')).toBeVisible();
   await send(page, 'This one?');
   await send(page, 'It is in stock');
-  await waitUntilCached(page, 'Hola');
 
   await restartOffline(page, server);
   await expect(inboxRow(page, 'José')).toContainText('Sending:It is in stock');

@@ -7,7 +7,7 @@ const folder = (): Directory => new Directory(Paths.document, 'outbox');
 
 async function locate(id: string): Promise<string> {
   const file = new File(folder(), id);
-  if (!file.exists) throw new Error(`No image is kept for message ${id}`);
+  if (!file.exists) throw new Error(`No image is kept under ${id}`);
   return file.uri;
 }
 

@@ -23,7 +23,7 @@ async function transact<Result>(act: (store: IDBObjectStore) => IDBRequest<Resul
 
 async function read(id: string): Promise<Blob> {
   const blob: unknown = await transact((store) => store.get(id));
-  if (!(blob instanceof Blob)) throw new Error(`No image is kept for message ${id}`);
+  if (!(blob instanceof Blob)) throw new Error(`No image is kept under ${id}`);
   return blob;
 }
 

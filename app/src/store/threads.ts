@@ -57,9 +57,11 @@ export function useViewers(): User[] {
   return useSynced(({ users, viewerIds }) => users.filter(({ id }) => viewerIds.includes(id)));
 }
 
-/** Queues a message, or with `kind: 'note'` a private note. It rejects only if the device could not store it. */
-export function queueMessage(conversationId: string, outgoing: Outgoing): Promise<void> {
-  return currentClient().outbox.add(conversationId, outgoing);
+/** Queues a private note, or a message with the draft's image. It rejects only if the device could not store it. */
+export function queueMessage(conversationId: string, outgoing: Omit<Outgoing, 'image'>): Promise<void> {
+  const { outbox, draftImages } = currentClient();
+  if (outgoing.kind === 'note') return outbox.add(conversationId, outgoing);
+  return draftImages.handOver(conversationId, (image) => outbox.add(conversationId, { ...outgoing, image }));
 }
 
 /** Sends a failed message again, whether it failed in the outbox or at the channel. */
@@ -95,5 +97,5 @@ export function setDraft(conversationId: string, text: string): void {
 }
 
 export function setDraftImage(conversationId: string, image: LocalImage | undefined): void {
-  currentClient().drafts.setImage(conversationId, image);
+  currentClient().draftImages.set(conversationId, image);
 }

@@ -6,6 +6,7 @@ import { Chores } from './chores';
 import { Connection } from './connection';
 import { loadSubscriptions } from './contacts';
 import { loadDirectory } from './directory';
+import { DraftImages } from './draftImages';
 import { Drafts } from './drafts';
 import { Inbox } from './inbox';
 import { Outbox } from './outbox';
@@ -37,6 +38,7 @@ export class SyncClient {
   readonly inbox: Inbox;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly draftImages: DraftImages;
   private readonly storage: AccountStorage;
   private readonly listeners: SyncListeners;
   private readonly connection: Connection;
@@ -47,7 +49,7 @@ export class SyncClient {
   static async start(account: Account, device: Device, listeners: SyncListeners): Promise<SyncClient> {
     const storage = new AccountStorage(device.storage, account.serverUrl, account.user.id);
     const client = new SyncClient(account, device, listeners, storage, await loadCache(storage, account.user));
-    await Promise.all([client.outbox.restore(), client.drafts.restore()]);
+    await Promise.all([client.outbox.restore(), client.drafts.restore(), client.draftImages.restore()]);
     client.subscriptions.push(
       client.replica.store.subscribe((state, before) => client.changed(state, before)),
       device.watchNetwork((hasNetwork) => client.connection.setNetwork(hasNetwork)),
@@ -79,6 +81,7 @@ export class SyncClient {
     this.inbox = new Inbox(this.replica);
     this.outbox = new Outbox(this.replica, storage, device);
     this.drafts = new Drafts(this.replica, storage);
+    this.draftImages = new DraftImages(this.replica, storage, device);
     this.chores = new Chores(device.clock);
     this.connection = new Connection({
       clock: device.clock,
@@ -110,6 +113,7 @@ export class SyncClient {
     this.chores.stop();
     this.connection.stop();
     await this.outbox.stop();
+    await this.draftImages.settle();
     await this.storage.close();
     await this.storage.remove(CACHE_KEY);
   }
@@ -118,6 +122,7 @@ export class SyncClient {
   async wipe(): Promise<void> {
     await this.suspend();
     this.replica.update(() => ({ outbox: [] }));
+    await this.draftImages.eraseAll();
     await Promise.all((await this.storage.keys('')).map((key) => this.storage.remove(key)));
   }
 
@@ -174,6 +179,7 @@ export class SyncClient {
     if (key === undefined) return;
     this.outbox.follow(key);
     this.drafts.follow(key).catch(ignoreFailure);
+    this.draftImages.follow(key).catch(ignoreFailure);
   }
 
   private catchUp(): void {

@@ -1,11 +1,10 @@
 import type { AccountStorage } from './accountStorage';
-import type { LocalImage } from './ports';
 import { ignoreFailure, withValue } from './records';
 import type { Replica } from './replica';
 
 const PREFIX = 'draft|';
 
-/** What has been written or attached in each conversation and not yet sent. */
+/** The text typed in each conversation and not yet sent. */
 export class Drafts {
   private readonly replica: Replica;
   private readonly storage: AccountStorage;
@@ -30,11 +29,6 @@ export class Drafts {
     const key = PREFIX + conversationId;
     this.show(conversationId, text);
     (text ? this.storage.write(key, JSON.stringify(text)) : this.storage.remove(key)).catch(ignoreFailure);
-  }
-
-  /** Unlike the text, it lasts only while the app runs. */
-  setImage(conversationId: string, image: LocalImage | undefined): void {
-    this.replica.update(({ draftImages }) => ({ draftImages: withValue(draftImages, conversationId, image) }));
   }
 
   private show(conversationId: string, text: string): void {

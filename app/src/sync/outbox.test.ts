@@ -154,3 +154,54 @@ test('an entry in the version 1 format is sent, and one that cannot be read is l
   expect(received(rig)).toEqual(['Hi']);
   expect(storedKeys(rig)).toEqual([`${key}later`]);
 });
+
+describe("a draft's image", () => {
+  const send = (rig: SyncRig) =>
+    rig.client.draftImages.handOver('chat', (image) => rig.client.outbox.add('chat', { text: '', image }));
+
+  async function restartedWithPhoto() {
+    const rig = await SyncRig.start();
+    rig.client.draftImages.set('chat', { ...PHOTO, uri: 'file:///replaced.jpg' });
+    rig.client.draftImages.set('chat', PHOTO);
+    await rig.clock.advance();
+    await rig.relaunch();
+    expect(rig.state.draftImages).toMatchObject({ chat: PHOTO });
+    return rig;
+  }
+
+  test.each<[string, (rig: SyncRig) => unknown]>([
+    ['removed', (rig) => rig.client.draftImages.set('chat', undefined)],
+    ['sent', send],
+    ['signed out of', (rig) => rig.client.wipe()],
+    [
+      'replaced at the moment of a sign-out',
+      (rig) => Promise.all([rig.client.draftImages.set('chat', PHOTO), rig.client.wipe()]),
+    ],
+  ])('survives a kill, and leaves nothing behind once %s', async (_how, finish) => {
+    const rig = await restartedWithPhoto();
+    await finish(rig);
+    await rig.clock.advance();
+    expect([...storedKeys(rig), ...rig.images.kept.keys()]).toEqual([]);
+  });
+
+  test('keeps its file until the outbox has a copy, and comes back if there is no room for one', async () => {
+    const rig = await restartedWithPhoto();
+    let fail = (_error: Error) => {};
+    rig.images.keep = () => new Promise((_resolve, reject) => (fail = reject));
+    const sending = send(rig);
+    expect(rig.state.draftImages).toEqual({});
+    await rig.clock.advance();
+    fail(new Error('Disk full'));
+    await expect(sending).rejects.toThrow('Disk full');
+    expect(rig.state.draftImages).toMatchObject({ chat: PHOTO });
+    await rig.relaunch();
+    expect(rig.state.draftImages).toMatchObject({ chat: PHOTO });
+  });
+
+  test('whose file is gone does not stop a start', async () => {
+    const rig = await restartedWithPhoto();
+    rig.images.kept.clear();
+    await rig.relaunch();
+    expect(rig.state.draftImages).toEqual({});
+  });
+});

@@ -15,7 +15,7 @@ export interface LocalImage {
   height: number;
 }
 
-/** Keeps an unsent image, under its message's id, where the system will not clear it. */
+/** Keeps an unsent image, under its message's or draft's id, where the system will not clear it. */
 export interface ImageShelf {
   keep(id: string, image: LocalImage): Promise<void>;
   /** An address to show it from. Rejects, as `read` does, if the image is gone. */

@@ -40,16 +40,13 @@ export function useComposition({ id, channelType }: Conversation): Composition {
   async function send(): Promise<void> {
     // Read afresh and cleared at once, so that a second tap finds nothing to send.
     const written = currentDraft(key).trim();
-    const attached = syncedState().draftImages[key];
-    if (!canGo(written, attached)) return;
+    if (!canGo(written, syncedState().draftImages[key])) return;
     setDraft(key, '');
-    setDraftImage(key, undefined);
     tapHaptic();
     try {
-      await queueMessage(id, { kind: isNote ? 'note' : 'message', text: written, image: attached });
+      await queueMessage(id, { kind: isNote ? 'note' : 'message', text: written });
     } catch {
       setDraft(key, [written, currentDraft(key)].filter(Boolean).join('\n'));
-      if (attached) setDraftImage(key, attached);
       toast.error("Couldn't save the message", { detail: 'Free some space on this device, then send it again.' });
     }
   }
