@@ -51,23 +51,23 @@ test('older pages and new messages leave the reader where they are', async ({ pa
   await expect(line(page, 'My answer')).toBeInViewport();
 });
 
-test('a thread with much unread opens at the "New messages" line', async ({ page, server, gateway }) => {
+test('a thread with more unread than a page opens at the "New messages" line', async ({ page, server, gateway }) => {
   const { id } = await gateway.open('José', 'Line 1');
   await writeLines(gateway, 2, 15);
   await server.admin.call(endpoints.markRead, { params: { id } });
-  await writeLines(gateway, 16, 35);
+  await writeLines(gateway, 16, 70);
 
   await signInAndOpen(page, server, 'José');
   await expect(line(page, 'New messages')).toBeInViewport();
   await expect(line(page, 'Line 16')).toBeInViewport();
   await button(page, 'Jump to newest').click();
-  await expect(line(page, 'Line 35')).toBeInViewport();
+  await expect(line(page, 'Line 70')).toBeInViewport();
 
   await button(page, 'Back').click();
-  await writeLines(gateway, 36, 37);
+  await writeLines(gateway, 71, 72);
   await expect(inboxRow(page, 'José')).toHaveAccessibleName(/2 unread/);
   await openConversation(page, 'José');
   await expect(line(page, 'New messages')).toBeInViewport();
-  await writeLines(gateway, 38, 40);
-  await expect(line(page, 'Line 40')).toBeInViewport();
+  await writeLines(gateway, 73, 75);
+  await expect(line(page, 'Line 75')).toBeInViewport();
 });

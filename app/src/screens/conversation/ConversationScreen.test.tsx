@@ -1,13 +1,16 @@
 import { endpoints, type Attachment } from '@live-chat-crm/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import * as time from '../../lib/time';
 import { navigationRef } from '../../navigation/navigationRef';
+import { useThread } from '../../store';
 import { expectGone, press, showConversation, type } from '../../testing/conversationScreen';
-import { refusal } from '../../testing/fakeServer';
-import { aChannel, aMessage, aUser } from '../../testing/records';
+import { refusal, type FakeServer } from '../../testing/fakeServer';
+import { aChannel, aConversation, aMessage, aUser } from '../../testing/records';
+import { signInToFake } from '../../testing/signedIn';
 import { withDividers } from './thread/threadItems';
+import { useFirstUnread } from './thread/useFirstUnread';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -81,7 +84,9 @@ test('dividers mark each day and the first unread message, but not a day that ma
     aMessage({ id: `${day}/${hour}`, createdAt: new Date(2026, 2, day, hour).toISOString() });
   const messages = [on(1, 0), on(1, 23), on(2, 0)];
   const layout = (hasOlder: boolean) =>
-    withDividers(messages, hasOlder, '2/0').map((item) => ('divider' in item ? item.divider : item.id));
+    withDividers(messages, hasOlder, { id: '2/0', above: 0 }).map((item) =>
+      'divider' in item ? item.divider : item.id,
+    );
   expect(layout(false)).toEqual(['day', '1/0', '1/23', 'day', 'unread', '2/0']);
   expect(layout(true)).toEqual(layout(false).slice(1));
 });
@@ -99,6 +104,34 @@ test('opening marks it read; the "New messages" line stays, and no row is redraw
   await screen.findByText('One more');
   expect(new Set(drawn.mock.calls.flat())).toEqual(new Set([createdAt]));
   expect(screen.getByText('New messages')).toBeOnTheScreen();
+});
+
+describe('with more unread messages than a page', () => {
+  async function findFirstUnread(unreadCount: number, prepare?: (server: FakeServer) => unknown) {
+    const messages = Array.from({ length: 600 }, (_, n) => aMessage({ id: `m${n + 1}`, position: n + 1 }));
+    const server = await signInToFake({ conversations: [aConversation({ unreadCount })], messages });
+    prepare?.(server);
+    const { result } = renderHook(() => useFirstUnread('chat', useThread('chat')));
+    await waitFor(() => expect(result.current.firstUnread).toBeDefined());
+    return { ...result.current, pages: server.requestsTo(endpoints.listMessages).length };
+  }
+
+  test('older pages are fetched until the first is found', async () => {
+    expect(await findFirstUnread(160)).toEqual({ firstUnread: { id: 'm441', above: 0 }, isSeeking: false, pages: 3 });
+  });
+
+  test('the search has a bound, and counts what lies beyond it', async () => {
+    expect(await findFirstUnread(590)).toEqual({ firstUnread: { id: 'm151', above: 140 }, isSeeking: false, pages: 5 });
+  });
+
+  test('a page that fails ends the search', async () => {
+    const found = await findFirstUnread(70, (server) => {
+      const list = server.on(endpoints.listMessages, (request) =>
+        request.query.cursor ? Promise.reject(refusal(503, 'unavailable')) : list(request),
+      );
+    });
+    expect(found).toEqual({ firstUnread: { id: 'm551', above: 20 }, isSeeking: false, pages: 2 });
+  });
 });
 
 test('the header assigns, closes, reopens and leads to the contact', async () => {

@@ -37,7 +37,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function OpenConversation({ id }: { id: string }): ReactElement {
   const conversation = useConversation(id);
   const thread = useThread(id);
-  const firstUnreadId = useFirstUnread(id, thread);
+  const { firstUnread, isSeeking } = useFirstUnread(id, thread);
 
   if (!conversation) {
     return (
@@ -55,8 +55,8 @@ function OpenConversation({ id }: { id: string }): ReactElement {
       <OfflineBanner />
       <ChannelWarning channelId={conversation.channelId} />
       <MessageOverlays messages={thread.messages}>
-        {thread.messages.length > 0 ? (
-          <MessageList thread={thread} firstUnreadId={firstUnreadId} />
+        {thread.messages.length > 0 && !isSeeking ? (
+          <MessageList thread={thread} firstUnread={firstUnread} />
         ) : (
           <ThreadPlaceholder thread={thread} />
         )}

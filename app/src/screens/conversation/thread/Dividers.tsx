@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
+import { counted } from '../../../lib/counted';
 import { dayTitle, nextMidnight } from '../../../lib/time';
 import { radii, space, themedStyles } from '../../../theme';
 import { Text } from '../../../ui';
@@ -21,13 +22,13 @@ export const DayDivider = memo(function DayDivider({ time }: { time: string }): 
   );
 });
 
-export function UnreadDivider(): ReactElement {
+export function UnreadDivider({ above }: { above: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.rule} />
-      <Text variant="label" color="accentText" role="heading" aria-level={2}>
-        New messages
+      <Text variant="label" color="accentText" role="heading" aria-level={2} centered style={styles.unread}>
+        {above > 0 ? `${counted(above, 'more new message')} above` : 'New messages'}
       </Text>
       <View style={styles.rule} />
     </View>
@@ -51,5 +52,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  unread: { flexShrink: 1 },
   rule: { flex: 1, height: 1, opacity: 0.4, backgroundColor: colors.accentText },
 }));

@@ -7,7 +7,7 @@ import { Button } from '../../../ui';
 import { MessageRow } from '../message/MessageRow';
 import { DayDivider, UnreadDivider } from './Dividers';
 import { JumpButton } from './JumpButton';
-import { withDividers, type ThreadItem } from './threadItems';
+import { withDividers, type FirstUnread, type ThreadItem } from './threadItems';
 import { useThreadScroll } from './useThreadScroll';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
@@ -24,12 +24,12 @@ function typeOf(item: ThreadItem): string {
 
 function renderItem({ item }: ListRenderItemInfo<ThreadItem>): ReactElement {
   if (!('divider' in item)) return <MessageRow message={item} />;
-  return item.divider === 'day' ? <DayDivider time={item.time} /> : <UnreadDivider />;
+  return item.divider === 'day' ? <DayDivider time={item.time} /> : <UnreadDivider above={item.above} />;
 }
 
-export function MessageList({ thread, firstUnreadId }: { thread: OpenThread; firstUnreadId?: string }): ReactElement {
+export function MessageList({ thread, firstUnread }: { thread: OpenThread; firstUnread?: FirstUnread }): ReactElement {
   const { messages, hasOlder, older } = thread;
-  const items = useMemo(() => withDividers(messages, hasOlder, firstUnreadId), [messages, hasOlder, firstUnreadId]);
+  const items = useMemo(() => withDividers(messages, hasOlder, firstUnread), [messages, hasOlder, firstUnread]);
   const { list, opensAt, isAway, missed, jump, onLoad, onScroll, onResize } = useThreadScroll(messages, items);
 
   return (

@@ -18,9 +18,10 @@ export function ThreadPlaceholder({ thread }: { thread: OpenThread }): ReactElem
   );
 }
 
-function Reason({ thread: { isHeld, error, reload } }: { thread: OpenThread }): ReactElement {
+function Reason({ thread: { isHeld, messages, error, reload } }: { thread: OpenThread }): ReactElement {
   const offline = useIsOffline();
-  if (isHeld) return <EmptyView icon={MessagesSquare} message="No messages yet. Write the first one below." />;
+  if (isHeld && messages.length === 0)
+    return <EmptyView icon={MessagesSquare} message="No messages yet. Write the first one below." />;
   if (offline) {
     return <EmptyView icon={CloudOff} message="These messages aren't on this device. They load once you're online." />;
   }

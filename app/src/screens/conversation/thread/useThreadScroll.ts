@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ThreadMessage } from '../../../store';
-import { UNREAD_DIVIDER, type ThreadItem } from './threadItems';
+import { UNREAD_DIVIDER_ID, type ThreadItem } from './threadItems';
 
 /** Distances from the end, in points: scrolling up past the first lets go of it, and down to the second takes hold. */
 const LET_GO = 8;
@@ -21,6 +21,11 @@ interface ThreadScroll {
   onResize: () => void;
 }
 
+function dividerIndex(items: ThreadItem[]): number | undefined {
+  const index = items.findIndex(({ id }) => id === UNREAD_DIVIDER_ID);
+  return index === -1 ? undefined : index;
+}
+
 function scrollToEnd(list: FlashListRef<ThreadItem> | null): void {
   list?.getNativeScrollRef()?.scrollToEnd({ animated: false });
 }
@@ -28,7 +33,7 @@ function scrollToEnd(list: FlashListRef<ThreadItem> | null): void {
 /** Holds the list at its end as rows come and grow and the keyboard opens, until the reader scrolls up. */
 export function useThreadScroll(messages: ThreadMessage[], items: ThreadItem[]): ThreadScroll {
   const list = useRef<FlashListRef<ThreadItem>>(null);
-  const [opensAt] = useState(() => (items.includes(UNREAD_DIVIDER) ? items.indexOf(UNREAD_DIVIDER) : undefined));
+  const [opensAt] = useState(() => dividerIndex(items));
   const holdsEnd = useRef(opensAt === undefined);
   const lastOffset = useRef(0);
   const [leftAt, setLeftAt] = useState<number>();
