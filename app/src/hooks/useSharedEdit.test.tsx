@@ -49,14 +49,14 @@ test('a field that both changed is replaced only once the user agrees, also to w
   await type('Message of step 1', 'Still there?');
   await teammateSaves({ name: 'Theirs' });
   await press('Save');
-  await screen.findByText('A teammate changed “Name” to “Theirs”.');
+  await screen.findByText('They changed “Name” to “Theirs”.');
   await press('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mine');
 
   await press('Save');
   await teammateSaves({ name: 'Theirs', steps: [] });
   await press('Save mine');
-  await screen.findByText('A teammate also changed “Steps”.');
+  await screen.findByText('They changed “Steps”.');
   expect(sent()).toEqual([]);
   await press('Save mine');
   await screen.findByText('Flow saved');
@@ -83,7 +83,7 @@ test('the workspace form follows a teammate, and checks with the server when its
   await act(async () => server.dropSockets());
   server.workspace = aWorkspace({ name: 'Olivar SL', businessDescription: 'Oil' });
   await press('Save');
-  await screen.findByText('A teammate changed “About your business” to “Oil”.');
+  await screen.findByText('They changed “About your business” to “Oil”.');
   await press('Save mine');
   await waitFor(() => expect(screen.getByLabelText('Workspace name')).toHaveDisplayValue('Olivar SL'));
   expect(server.requestsTo(endpoints.updateWorkspace)).toEqual([{ body: { businessDescription: 'Olives' } }]);

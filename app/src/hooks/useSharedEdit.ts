@@ -6,7 +6,7 @@ import { currentDirectory, useSynced } from '../store';
 import type { SyncState } from '../sync';
 import { confirm } from '../ui';
 
-const LONGEST_QUOTE = 200;
+const LONGEST_QUOTE = 120;
 
 /** A part of a record that is saved as one. */
 export interface SharedField<Values> {
@@ -32,16 +32,16 @@ function differing<Values>(fields: SharedField<Values>[], a: Values, b: Values):
 
 function describe<Values>({ key, label, read }: SharedField<Values>, theirs: Values): string {
   const value: unknown = get(theirs, key);
-  if (read || typeof value !== 'string') return `A teammate also changed “${label}”.`;
-  if (value === '') return `A teammate cleared “${label}”.`;
+  if (read || typeof value !== 'string') return `They changed “${label}”.`;
+  if (value === '') return `They cleared “${label}”.`;
   const letters = [...value];
   const quote = letters.length > LONGEST_QUOTE ? `${letters.slice(0, LONGEST_QUOTE).join('')}…` : value;
-  return `A teammate changed “${label}” to “${quote}”.`;
+  return `They changed “${label}” to “${quote}”.`;
 }
 
 function askToReplace<Values>(contested: SharedField<Values>[], theirs: Values): Promise<boolean> {
   return confirm({
-    title: contested.length > 1 ? 'Replace their changes?' : 'Replace their change?',
+    title: `Replace a teammate’s ${contested.length > 1 ? 'changes' : 'change'}?`,
     message: contested.map((field) => describe(field, theirs)).join('\n\n'),
     confirmTitle: 'Save mine',
     cancelTitle: 'Keep editing',
