@@ -27,13 +27,14 @@ test('every tag can be picked without knowing its name, and numbers sort as numb
   expect(stored.contact.tagIds).toEqual(['12']);
 });
 
-test('a removal shows that it is under way, is sent once, and can be undone', async () => {
+test('a removal shows that it is under way, is sent once, and can be undone without losing what was typed', async () => {
   const { server, stored } = await showTags(['1']);
   let answer = () => {};
   const untag = server.on(endpoints.untagContact, async (request) => {
     await new Promise<void>((resolve) => (answer = resolve));
     return untag(request);
   });
+  await type('Add a tag', 'vip');
   await press('Remove tag week 1');
   expect(screen.getByLabelText('Remove tag week 1')).toBeDisabled();
   await press('Remove tag week 1');
@@ -43,6 +44,7 @@ test('a removal shows that it is under way, is sent once, and can be undone', as
 
   await press('Undo');
   expect(stored.contact.tagIds).toEqual(['1']);
+  expect(screen.getByLabelText('Add a tag')).toHaveDisplayValue('vip');
 });
 
 test('a double tap adds one tag, not also the one that slides into its place', async () => {

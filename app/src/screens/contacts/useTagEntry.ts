@@ -49,6 +49,10 @@ export function useTagEntry(contact: Contact): TagEntry {
       if (!hasStatus(error, 409)) throw error;
       return call(endpoints.getContact, { params });
     });
+  }
+
+  async function attachAndClear(tag: Tag): Promise<void> {
+    await attach(tag);
     setText((now) => (now === text ? '' : now));
   }
 
@@ -56,18 +60,18 @@ export function useTagEntry(contact: Contact): TagEntry {
     if (name === '' || isOnContact) return;
     const fault = tagBody.safeParse({ name }).error?.issues[0]?.message;
     if (fault) setFailure(fault);
-    else change(name, async () => attach(await findOrCreateTag(name, color)), setFailure);
+    else change(name, async () => attachAndClear(await findOrCreateTag(name, color)), setFailure);
   }
 
-  function add(tag: Tag): void {
+  function add(tag: Tag, work: typeof attach): void {
     const fail = (detail: string): void => toast.error(`Couldn't add “${tag.name}”`, { detail });
-    change(tag.name, () => attach(tag), fail);
+    change(tag.name, () => work(tag), fail);
   }
 
   function remove(tag: Tag): void {
     async function detach(): Promise<void> {
       await call(endpoints.untagContact, { params: { id: contact.id, tagId: tag.id } });
-      toast.info(`Removed “${tag.name}”`, { action: { title: 'Undo', onPress: () => add(tag) } });
+      toast.info(`Removed “${tag.name}”`, { action: { title: 'Undo', onPress: () => add(tag, attach) } });
     }
     change(tag.name, detach, (detail) => toast.error(`Couldn't remove “${tag.name}”`, { detail }));
   }
@@ -81,7 +85,7 @@ export function useTagEntry(contact: Contact): TagEntry {
     problem: failure ?? (isOnContact && !isPending(name) ? ALREADY_TAGGED : undefined),
     isPending,
     addTyped,
-    add,
+    add: (tag) => add(tag, attachAndClear),
     remove,
   };
 }
