@@ -1,4 +1,5 @@
 import { endpoints, WINDOW_CLOSED_NOTICE } from '@live-chat-crm/contract';
+import { randomUUID } from 'node:crypto';
 import { RequestError } from '../api';
 import { refusal } from '../testing/fakeServer';
 import { aConversation } from '../testing/records';
@@ -153,6 +154,26 @@ test('an entry in the version 1 format is sent, and one that cannot be read is l
   await rig.relaunch();
   expect(received(rig)).toEqual(['Hi']);
   expect(storedKeys(rig)).toEqual([`${key}later`]);
+});
+
+test('a message that another tab queued and never sent is sent from here, with no change of network or focus', async () => {
+  const rig = await SyncRig.start();
+  const entry = {
+    version: 1,
+    id: randomUUID(),
+    conversationId: 'chat',
+    contactName: '',
+    kind: 'message',
+    text: 'Thanks',
+  };
+  const stored = { ...entry, image: null, attachmentId: null, queuedAt: 1, failure: null };
+  rig.storage.values.set(`account|https://crm.test|ana|outbox|${entry.id}`, JSON.stringify(stored));
+  rig.client.outbox.follow(`outbox|${entry.id}`);
+  await rig.clock.advance(1000);
+  expect(received(rig)).toEqual([]);
+  await rig.clock.advance(20_000);
+  expect(received(rig)).toEqual(['Thanks']);
+  expect(storedKeys(rig)).toEqual([]);
 });
 
 describe("a draft's image", () => {

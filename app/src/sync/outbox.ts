@@ -10,6 +10,8 @@ import type { Replica } from './replica';
 import { oneAtATime } from './turns';
 
 const PREFIX = 'outbox|';
+/** How long another tab has to send what it queued. Nothing tells when a tab closes. */
+const TAKE_OVER_MS = 10_000;
 
 export interface Outgoing {
   kind?: OutboxEntry['kind'];
@@ -55,7 +57,7 @@ export class Outbox {
     this.replica.update(() => ({ outbox }));
   }
 
-  /** Takes in what another tab did to a stored key. That tab sends what it queued, and this one does at its next flush. */
+  /** Takes in what another tab did to a stored key. That tab sends what it queued, and this one if it does not. */
   follow(key: string): void {
     if (!key.startsWith(PREFIX)) return;
     void this.inTurn(async () => {
@@ -67,6 +69,7 @@ export class Outbox {
       this.replica.update(({ outbox }) => ({
         outbox: inOrder([...outbox.filter(({ id }) => PREFIX + id !== key), ...shown]),
       }));
+      if (stored) this.device.clock.after(TAKE_OVER_MS, () => this.sendNext(stored.conversationId));
     });
   }
 
