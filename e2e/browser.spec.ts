@@ -49,9 +49,13 @@ test('tabs share drafts, the outbox and a sign-out', async ({ page, server, gate
   await third.goto(`${server.url}/app/`);
   await expect(inboxRow(third, 'José')).toBeVisible();
   await context.setOffline(true);
-  await third.getByRole('tab', { name: 'Settings' }).click();
-  await button(third, 'Sign out').click();
+  await button(page, 'Back').click();
+  for (const tab of [page, third]) {
+    await tab.getByRole('tab', { name: 'Settings' }).click();
+    await button(tab, 'Sign out').click();
+  }
   await third.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await page.evaluate(() => Object.values(localStorage).join())).not.toContain('José');
 });
