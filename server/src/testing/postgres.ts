@@ -65,8 +65,9 @@ export async function runSql(url: string, statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createTestDatabase(serverUrl: string) {
+/** Empty, unless it is a copy of a `template`. */
+export async function createTestDatabase(serverUrl: string, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await runSql(serverUrl, `create database ${name}`);
+  await runSql(serverUrl, `create database ${name} template ${template}`);
   return { url: new URL(name, serverUrl).href, drop: () => runSql(serverUrl, `drop database ${name} with (force)`) };
 }

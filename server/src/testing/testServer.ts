@@ -46,7 +46,7 @@ export class TestServer {
     const folder = mkdtempSync(path.join(tmpdir(), 'crm-test-'));
     const postgres =
       process.env.TEST_POSTGRES_URL && !env?.DATABASE_URL
-        ? await createTestDatabase(process.env.TEST_POSTGRES_URL)
+        ? await createTestDatabase(process.env.TEST_POSTGRES_URL, process.env.TEST_POSTGRES_TEMPLATE)
         : undefined;
     const settings = {
       ...isolatedSettings(folder),
