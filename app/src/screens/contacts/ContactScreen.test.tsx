@@ -10,7 +10,7 @@ import { signInToFake } from '../../testing/signedIn';
 import { ContactScreen } from './ContactScreen';
 
 const valueOf = (label: string) => screen.getByLabelText(label).props.value;
-const saveBarGoes = () => waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+const saveBarGoes = () => waitFor(() => expect(screen.queryAllByText('Save').length).toBe(0));
 
 async function showContact(fields: Partial<Contact> = {}) {
   const server = await signInToFake();

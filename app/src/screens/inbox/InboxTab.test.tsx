@@ -172,5 +172,5 @@ test('a message refused after its conversation left sight can still be read and 
   await press('button', 'Discard');
   await screen.findByText('Discard this message?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
-  await waitFor(() => expect(screen.queryByText("1 message wasn't sent")).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText("1 message wasn't sent").length).toBe(0));
 });
