@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { statSync } from 'node:fs';
+import { setPriority } from 'node:os';
 import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
@@ -9,7 +10,7 @@ const PROGRESS_MS = 15_000;
 const QUIET_TOOLS = { ONNXRUNTIME_NODE_INSTALL: 'skip', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
 /** Runs a program, and resolves with its exit code and all that it printed. */
-export function run(command, args, { cwd = ROOT, env = {}, show = false } = {}) {
+export function run(command, args, { cwd = ROOT, env = {}, show = false, niceness } = {}) {
   const searchPath = [path.join(ROOT, 'node_modules', '.bin'), process.env.PATH].join(path.delimiter);
   const child = spawn(command, args, {
     cwd,
@@ -17,6 +18,7 @@ export function run(command, args, { cwd = ROOT, env = {}, show = false } = {}) 
     stdio: show ? 'inherit' : ['ignore', 'pipe', 'pipe'],
     shell: process.platform === 'win32',
   });
+  if (niceness && child.pid) setPriority(child.pid, niceness);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
   return new Promise((resolve) => {

@@ -6,13 +6,13 @@ import { installIfNeeded, ROOT, run, step } from './steps.mjs';
 
 const tally = { passed: 0, failed: 0, skipped: 0 };
 
-async function check(title, [command, ...args], { cwd, needs } = {}) {
+async function check(title, [command, ...args], { needs, ...options } = {}) {
   if (needs && !needs.found) {
     console.log(`${title}: skipped. Install ${needs.install}`);
     tally[process.env.CI === 'true' ? 'failed' : 'skipped'] += 1;
     return;
   }
-  const { code, output } = await step(title, () => run(command, args, { cwd }));
+  const { code, output } = await step(title, () => run(command, args, options));
   console.log(`${output}\n${title}: ${code === 0 ? 'passed' : 'FAILED'}\n`);
   tally[code === 0 ? 'passed' : 'failed'] += 1;
 }
@@ -28,25 +28,30 @@ const chromium = {
   install: 'Chromium (apt-get install chromium), or set CHROMIUM_PATH',
 };
 
+/** These have no time-outs, so they run on whatever the tests leave idle. */
 async function checkSources() {
-  await check('Lint', ['eslint', '.']);
-  for (const project of ['contract', 'server', 'widget', 'app', 'chaos', 'bench'])
-    await check(`Types: ${project}`, ['tsc', '-p', project]);
-  await check('Phone bundles and native projects', ['node', 'scripts/check-phone-build.mjs']);
-  await check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') });
+  const spare = { niceness: 19 };
+  await check('Phone bundles and native projects', ['node', 'scripts/check-phone-build.mjs'], spare);
+  await check('Types', ['tsc', '--build', 'contract', 'server', 'widget', 'app', 'chaos', 'bench'], spare);
+  await check('Lint', ['eslint', '.'], spare);
 }
 
-async function checkServer() {
+/** One part at a time: a server that is starved of CPU loses its leases, and its test fails. */
+async function runTests() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
   await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
+  await check('Browser', ['playwright', 'test'], { needs: chromium });
+  await check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') });
   await check('Installed package', ['node', 'scripts/check-package.mjs']);
 }
 
+// Babel and TypeScript make much short-lived garbage, which a larger young generation collects less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 await installIfNeeded();
-await Promise.all([checkSources(), checkServer()]);
-await check('Browser', ['playwright', 'test'], { needs: chromium });
+await Promise.all([checkSources(), runTests()]);
 
 console.log(`Parts: ${tally.passed} passed, ${tally.failed} failed, ${tally.skipped} skipped`);
 process.exitCode = tally.failed > 0 ? 1 : 0;
