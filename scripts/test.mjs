@@ -1,4 +1,4 @@
-// Runs every check, in two lanes. A part whose program is missing is skipped, which under CI=true is a failure.
+// Runs every check. A part whose program is missing is skipped, which under CI=true is a failure.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { buildIfNeeded } from './bundles.mjs';
@@ -36,15 +36,17 @@ async function checkSources() {
   await check('Lint', ['eslint', '.'], spare);
 }
 
-/** One part at a time: a server that is starved of CPU loses its leases, and its test fails. */
+/** Parts with servers run alone: a node that is starved of CPU loses its leases, and its test fails. */
 async function runTests() {
   await buildIfNeeded();
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
   await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
   await check('Browser', ['playwright', 'test'], { needs: chromium });
-  await check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') });
-  await check('Installed package', ['node', 'scripts/check-package.mjs']);
+  await Promise.all([
+    check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') }),
+    check('Installed package', ['node', 'scripts/check-package.mjs']),
+  ]);
 }
 
 // Babel and TypeScript make much short-lived garbage, which a larger young generation collects less often.
