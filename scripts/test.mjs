@@ -42,11 +42,12 @@ async function runTests() {
   await check('Server on SQLite', ['vitest', 'run', '--project', 'sqlite']);
   await check('Server on PostgreSQL', ['vitest', 'run', '--project', 'postgres'], { needs: postgres });
   await check('Several nodes and faults', ['vitest', 'run', '--project', 'chaos']);
-  await check('Browser', ['playwright', 'test'], { needs: chromium });
+  // Jest leaves a core for the rest of `checkSources`, so that the browser then has both.
   await Promise.all([
     check('App on the ios and android presets', ['jest'], { cwd: path.join(ROOT, 'app') }),
     check('Installed package', ['node', 'scripts/check-package.mjs']),
   ]);
+  await check('Browser', ['playwright', 'test'], { needs: chromium });
 }
 
 // Babel and TypeScript make much short-lived garbage, which a larger young generation collects less often.
