@@ -54,7 +54,9 @@ async function searchIn(rows: Rows, db: Db, workspaceId: string, text: string): 
     const tagged = db.selectFrom('contactTags').select('contactId').where('tagId', 'in', tagIds);
     return [rows.where(byName), startingFrom(db, everyRow(db).where('contactId', 'in', tagged))];
   }
-  const byTag = sql`select 1 from "contactTags" where "contactTags"."contactId" = conversations."contactId" and "tagId" || '' in (${sql.join(tagIds)})`;
+  // Each row looks up its own tags. Without `|| ''` and the offset, a database would first read all who have the tag.
+  const byTag = sql`select 1 from "contactTags" where "contactTags"."contactId" = conversations."contactId"
+    and "tagId" || '' in (${sql.join(tagIds)}) limit 1 offset 0`;
   return [rows.where(sql<SqlBool>`(${byName} or ("tagIds" != '' and exists (${byTag})))`)];
 }
 
