@@ -71,51 +71,6 @@ describe.concurrent('nodes on one PostgreSQL', () => {
     }
   });
 
-  test('flow steps, sends, the poller and the bind run once, and move when their node is killed', async ({
-    installation,
-    expect,
-  }) => {
-    const { first, admin, gateway, maria } = await startDesk(installation);
-    const { telegram } = installation;
-    const smsc = await new SmscStandIn().listen();
-    installation.atEnd(() => smsc.close());
-    await Promise.all([connectTelegram(admin), connectSmpp(admin, smsc.port)]);
-    await eventually(() => telegram.isPolled);
-    const survivor = installation.adminAt(await installation.addNode());
-    const converse = async (round: number) => {
-      await telegram.push({ message: telegramMessage(round, `Telegram ${round}`) });
-      await smsc.deliver(`SMS ${round}`);
-      for (const text of [`Telegram ${round}`, `SMS ${round}`]) {
-        const { conversationId } = await waitForMessage(survivor, text);
-        await survivor.waitForStatus(await survivor.send(conversationId, `Re ${text}`), 'sent');
-      }
-    };
-    const pollers = () => telegram.callsTo('/deleteWebhook').length;
-    const textsTo = (customer: string) => gateway.attempts.filter(({ to }) => to === customer).map(({ text }) => text);
-
-    await converse(1);
-    expect([pollers(), smsc.count('bind_transceiver')]).toEqual([1, 1]);
-
-    // Both nodes run the first steps. The node dies with a reply and the second step at the gateway, unanswered.
-    gateway.answer = ({ text }) => (['Held', 'Two'].includes(text) ? new Promise(() => {}) : { status: 200 });
-    const steps = [wait(200), send('One'), wait(200), send('Two'), wait(200), send('Three')];
-    const flow = await admin.call(endpoints.createFlow, { body: { name: 'Follow-up', steps } });
-    await subscriber(admin, (await gateway.open('Noor', 'Hi')).contactId).subscribe(flow.id);
-    for (const text of ['Held', 'Behind it']) await admin.send(maria.id, text);
-    await eventually(() => textsTo('Noor').includes('Two') && textsTo('Maria').includes('Held'));
-    await first.kill();
-    gateway.answer = () => ({ status: 200 });
-
-    await converse(2);
-    await gateway.waitForTexts(6);
-    expect([pollers(), smsc.count('bind_transceiver')]).toEqual([2, 2]);
-    expect(telegram.sent.map(({ text }) => text)).toEqual(['Re Telegram 1', 'Re Telegram 2']);
-    expect(smsc.texts.map(({ text }) => text)).toEqual(['Re SMS 1', 'Re SMS 2']);
-    expect(textsTo('Maria')).toEqual(['Welcome', 'Held', 'Held', 'Behind it']);
-    expect(textsTo('Noor')).toEqual(['One', 'Two', 'Two', 'Three']);
-    expect(new Set(gateway.attempts.map(({ id }) => id)).size).toBe(6);
-  });
-
   test('nodes outlive a restart of PostgreSQL, and catch up on what they were not told', async ({
     installation,
     expect,
@@ -210,4 +165,50 @@ describe.concurrent('nodes on one PostgreSQL', () => {
     expect(telegram.sent).toHaveLength(1);
     expect(socket.ofType('message.updated').map(({ message }) => message.status)).not.toContain('failed');
   });
+});
+
+// Not beside the others: it counts binds, and a node that waits seconds for a core loses its lease and binds again.
+test('flow steps, sends, the poller and the bind run once, and move when their node is killed', async ({
+  installation,
+  expect,
+}) => {
+  const { first, admin, gateway, maria } = await startDesk(installation);
+  const { telegram } = installation;
+  const smsc = await new SmscStandIn().listen();
+  installation.atEnd(() => smsc.close());
+  await Promise.all([connectTelegram(admin), connectSmpp(admin, smsc.port)]);
+  await eventually(() => telegram.isPolled);
+  const survivor = installation.adminAt(await installation.addNode());
+  const converse = async (round: number) => {
+    await telegram.push({ message: telegramMessage(round, `Telegram ${round}`) });
+    await smsc.deliver(`SMS ${round}`);
+    for (const text of [`Telegram ${round}`, `SMS ${round}`]) {
+      const { conversationId } = await waitForMessage(survivor, text);
+      await survivor.waitForStatus(await survivor.send(conversationId, `Re ${text}`), 'sent');
+    }
+  };
+  const pollers = () => telegram.callsTo('/deleteWebhook').length;
+  const textsTo = (customer: string) => gateway.attempts.filter(({ to }) => to === customer).map(({ text }) => text);
+
+  await converse(1);
+  expect([pollers(), smsc.count('bind_transceiver')]).toEqual([1, 1]);
+
+  // Both nodes run the first steps. The node dies with a reply and the second step at the gateway, unanswered.
+  gateway.answer = ({ text }) => (['Held', 'Two'].includes(text) ? new Promise(() => {}) : { status: 200 });
+  const steps = [wait(200), send('One'), wait(200), send('Two'), wait(200), send('Three')];
+  const flow = await admin.call(endpoints.createFlow, { body: { name: 'Follow-up', steps } });
+  await subscriber(admin, (await gateway.open('Noor', 'Hi')).contactId).subscribe(flow.id);
+  for (const text of ['Held', 'Behind it']) await admin.send(maria.id, text);
+  await eventually(() => textsTo('Noor').includes('Two') && textsTo('Maria').includes('Held'));
+  await first.kill();
+  gateway.answer = () => ({ status: 200 });
+
+  await converse(2);
+  await gateway.waitForTexts(6);
+  expect([pollers(), smsc.count('bind_transceiver')]).toEqual([2, 2]);
+  expect(telegram.sent.map(({ text }) => text)).toEqual(['Re Telegram 1', 'Re Telegram 2']);
+  expect(smsc.texts.map(({ text }) => text)).toEqual(['Re SMS 1', 'Re SMS 2']);
+  expect(textsTo('Maria')).toEqual(['Welcome', 'Held', 'Held', 'Behind it']);
+  expect(textsTo('Noor')).toEqual(['One', 'Two', 'Two', 'Three']);
+  expect(new Set(gateway.attempts.map(({ id }) => id)).size).toBe(6);
 });
